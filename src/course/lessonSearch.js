@@ -1,16 +1,10 @@
-import {normalizeSearchText} from '../domain/text/normalizeText.js';
+import {tokenizeWords} from '../domain/text/tokenizeWords.js';
 import {getFields, getLessons} from './catalog.js';
 import {LEVELS} from './fields.js';
 import {memoize} from './memoize.js';
 
 const WEIGHTS = {title: 8, word: 6, situationTag: 4, objective: 1};
 const WHOLE_TOKEN_FACTOR = 1.5;
-
-function tokenizeText(text) {
-  return normalizeSearchText(text)
-    .split(/[\s-]+/)
-    .filter(Boolean);
-}
 
 function getSingularForms(token) {
   return [
@@ -27,7 +21,7 @@ function buildTerms(lesson) {
     [lesson.situationTags.join(' '), WEIGHTS.situationTag],
     [lesson.objective, WEIGHTS.objective],
   ].flatMap(([text, weight]) =>
-    tokenizeText(text).map(token => ({token, weight})),
+    tokenizeWords(text).map(token => ({token, weight})),
   );
 }
 
@@ -61,7 +55,7 @@ function scoreLesson(terms, queryWords) {
 }
 
 export function searchLessons(query) {
-  const queryWords = [...new Set(tokenizeText(query))].map(token => ({
+  const queryWords = [...new Set(tokenizeWords(query))].map(token => ({
     prefix: token,
     wholeForms: [token, ...getSingularForms(token)],
   }));
