@@ -1,6 +1,7 @@
 import path from 'node:path';
-import {clipNames, getAudioFile} from '../../src/course/clipNames.js';
+import {clipNames} from '../../src/course/clipNames.js';
 import {FIELDS} from '../../src/course/fields.js';
+import {listClips} from './clipList.js';
 import {formatJsonLines, writeFileIfChanged} from './files.js';
 import {readManifest} from './manifests.js';
 import {renderSyllabus, SYLLABUS_FILE} from './syllabus.js';
@@ -16,9 +17,9 @@ function renderLessonModule(lesson, manifest) {
   return renderModule([
     `export const body = require('../../../${lesson.file}');`,
     'export const clipsByName = {',
-    ...Object.entries(manifest).map(
-      ([name, {ipa}]) =>
-        `  '${name}': {ipa: ${JSON.stringify(ipa)}, getSource: () => require('../../../${getAudioFile(lesson.id, name)}')},`,
+    ...listClips(lesson).filter(({name}) => manifest[name]).map(
+      ({name, audioFile}) =>
+        `  '${name}': {ipa: ${JSON.stringify(manifest[name].ipa)}, getSource: () => require('../../../${audioFile}')},`,
     ),
     '};',
   ]);

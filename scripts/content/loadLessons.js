@@ -50,3 +50,12 @@ export function loadLessons(rootDirectory) {
     findings: [...results.flatMap(result => result.findings), ...misnamedFileFindings],
   };
 }
+
+/** The lessons whose id starts with one of `idPrefixes`, or all of them if it is empty. */
+export function selectLessons(lessons, idPrefixes) {
+  const unknownPrefix = idPrefixes.find(prefix => !LESSON_SLOTS.some(slot => slot.id.startsWith(prefix)));
+  if (unknownPrefix !== undefined) {
+    throw new Error(`No lesson id starts with "${unknownPrefix}"`);
+  }
+  return lessons.filter(({id}) => idPrefixes.length === 0 || idPrefixes.some(prefix => id.startsWith(prefix)));
+}
