@@ -91,3 +91,29 @@ export function moveToStep(record, stepIndex) {
 export function completeBonus(record) {
   return updateProgress(record, {bonusState: 'done'});
 }
+
+/** Tells whether the learner reached the end and left earlier steps unanswered. */
+export function hasOnlySkippedStepsLeft(lesson, record) {
+  return (
+    record?.progress.state === 'inProgress' &&
+    lesson.stepIds.at(-1) in record.answers
+  );
+}
+
+/** Returns the step that a lesson opens on; a finished lesson is reviewed from the start. */
+export function getResumeStepIndex(lesson, record) {
+  if (!record || record.progress.state === 'finished') {
+    return 0;
+  }
+  if (hasOnlySkippedStepsLeft(lesson, record)) {
+    return getUnansweredStepIndexes(lesson, record)[0] ?? 0;
+  }
+  return Math.min(record.progress.currentStepIndex, lesson.stepIds.length - 1);
+}
+
+/** Returns the first step after stepIndex that isIncluded accepts, or undefined at the end. */
+export function findNextStepIndex(lesson, stepIndex, isIncluded) {
+  return [...lesson.stepIds.keys()].find(
+    index => index > stepIndex && isIncluded(index),
+  );
+}

@@ -22,6 +22,8 @@ const UNINFLECTED_WORDS = new Set(
   ),
 );
 
+const PARTICLES = ['in', 'off', 'on', 'out', 'up'];
+
 function getRegularForms(word) {
   const stems = [
     word,
@@ -46,7 +48,8 @@ export function getInflections(word) {
     return new Set(BE_FORMS);
   }
   if (UNINFLECTED_WORDS.has(word)) {
-    return new Set([word]);
+    // A particle ends the plural of a compound noun: close-ups, trade-offs.
+    return new Set(PARTICLES.includes(word) ? [word, `${word}s`] : [word]);
   }
   return new Set([
     word,

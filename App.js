@@ -1,0 +1,70 @@
+import {useFonts} from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import {StatusBar} from 'expo-status-bar';
+import {useEffect, useState} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {RecoveryScreen, StorageAlerts} from './src/features/recovery/index.js';
+import RootNavigator from './src/navigation/RootNavigator.js';
+import {ServicesContext} from './src/services/ServicesContext.js';
+import {createAppStore} from './src/store/createAppStore.js';
+import {StoreContext} from './src/store/StoreContext.js';
+import {fontAssets} from './src/theme/index.js';
+
+SplashScreen.preventAutoHideAsync();
+
+const renderRecovery = ({resetErrorBoundary}) => (
+  <RecoveryScreen cause="renderError" onRetry={resetErrorBoundary} />
+);
+
+const App = ({services}) => {
+  const [store] = useState(() => createAppStore(services.storage));
+  const hydrationStatus = useStore(store, state => state.hydrationStatus);
+  const {hydrate} = store.getState();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isLoading =
+    hydrationStatus === 'loading' || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    hydrate();
+  }, [hydrate]);
+
+  useEffect(() => {
+    if (!isLoading) {
+      SplashScreen.hide();
+    }
+  }, [isLoading]);
+
+  const content =
+    hydrationStatus === 'ready' ? (
+      <ErrorBoundary fallbackRender={renderRecovery}>
+        <RootNavigator />
+        <StorageAlerts />
+      </ErrorBoundary>
+    ) : (
+      <RecoveryScreen cause={hydrationStatus} onRetry={hydrate} />
+    );
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider preload={false}>
+          <ServicesContext value={services}>
+            <StoreContext value={store}>
+              <StatusBar style="auto" />
+              {!isLoading && content}
+            </StoreContext>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

@@ -1,0 +1,43 @@
+import {StyleSheet, Text} from 'react-native';
+import {typography, useColors} from '../theme/index.js';
+
+const MAX_FONT_SCALE = 2;
+
+const DEFAULT_COLORS = {
+  body: 'textBody',
+  bodyLarge: 'textBody',
+  caption: 'textSecondary',
+  ipa: 'textSecondary',
+  ipaLarge: 'textSecondary',
+};
+
+/** variant names a typography token and color a colour token. */
+const AppText = ({
+  variant = 'body',
+  color = DEFAULT_COLORS[variant] ?? 'textPrimary',
+  isCentered,
+  style,
+  ...textProps
+}) => {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        typography[variant],
+        {color: colors[color]},
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  text: {flexShrink: 1},
+  centered: {textAlign: 'center'},
+});
+
+export default AppText;

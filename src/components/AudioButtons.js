@@ -1,0 +1,56 @@
+import Snail from 'lucide-react-native/icons/snail';
+import Square from 'lucide-react-native/icons/square';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import {useStore} from 'zustand';
+import {useServices} from '../services/ServicesContext.js';
+import {MIN_TARGET_SIZE} from '../theme/index.js';
+import IconButton from './IconButton.js';
+import Row from './Row.js';
+
+const SLOW_RATE = 0.75;
+
+/** Plays clips in order at normal or slow speed; subject ends the button labels. */
+const AudioButtons = ({
+  clips,
+  subject,
+  size = MIN_TARGET_SIZE,
+  isDisabled,
+  onPlay,
+}) => {
+  const {audioPlayer} = useServices();
+  const playingRate = useStore(audioPlayer.playbackStore, ({clipId, rate}) =>
+    clips.some(clip => clip.id === clipId) ? rate : null,
+  );
+
+  const getButtonProps = (rate, icon, label) =>
+    playingRate === rate
+      ? {icon: Square, label: `Stop ${subject}`, onPress: audioPlayer.stop}
+      : {
+          icon,
+          label,
+          onPress: () => {
+            audioPlayer.play(clips, {rate});
+            onPlay?.();
+          },
+        };
+
+  return (
+    <Row>
+      <IconButton
+        {...getButtonProps(1, Volume2, `Play ${subject}`)}
+        background="primary"
+        color="onPrimary"
+        size={size}
+        isDisabled={isDisabled}
+      />
+      <IconButton
+        {...getButtonProps(SLOW_RATE, Snail, `Play ${subject} slowly`)}
+        background="surfaceVariant"
+        size={Math.max(MIN_TARGET_SIZE, size * 0.8)}
+        isDisabled={isDisabled}
+      />
+    </Row>
+  );
+};
+
+export default AudioButtons;

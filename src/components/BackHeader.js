@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import {StyleSheet} from 'react-native';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+import Row from './Row.js';
+
+/** A header that leaves the screen, as "Close" or "Back"; children follow the title. */
+const BackHeader = ({title, isClose, children}) => {
+  const navigation = useNavigation();
+  // The second press of a double tap arrives when the screen has lost focus.
+  const leaveScreen = () => navigation.isFocused() && navigation.goBack();
+  return (
+    <Row isSpread>
+      <IconButton
+        icon={isClose ? X : ArrowLeft}
+        label={isClose ? 'Close' : 'Back'}
+        onPress={leaveScreen}
+      />
+      {title && (
+        <AppText variant="heading" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      {children}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  title: {flex: 1},
+});
+
+export default BackHeader;

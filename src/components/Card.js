@@ -1,0 +1,21 @@
+import {StyleSheet, View} from 'react-native';
+import {createStylesHook, radii, spacing} from '../theme/index.js';
+
+const Card = ({style, ...viewProps}) => {
+  const styles = useStyles();
+  return <View style={[styles.card, style]} {...viewProps} />;
+};
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    card: {
+      gap: spacing.md,
+      padding: spacing.xl,
+      borderRadius: radii.card,
+      backgroundColor: colors.surface,
+      boxShadow: `0 4px 14px ${colors.shadow}`,
+    },
+  }),
+);
+
+export default Card;

@@ -1,0 +1,42 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import AppText from './AppText.js';
+import IconTile from './IconTile.js';
+import Row from './Row.js';
+import SheetPanel from './SheetPanel.js';
+import {useAnnouncement} from './useAnnouncement.js';
+
+const MAX_MESSAGE_HEIGHT_RATIO = 0.3;
+
+/** A footer with the verdict on an answer; its children are the buttons. */
+const FeedbackSheet = ({isCorrect, title, message, children}) => {
+  const {height} = useWindowDimensions();
+  useAnnouncement([title, message].filter(Boolean).join('. '));
+  return (
+    <SheetPanel>
+      <Row>
+        <IconTile
+          icon={isCorrect ? Check : X}
+          color={isCorrect ? 'mint' : 'coral'}
+        />
+        <ScrollView
+          tabIndex={0}
+          style={[
+            styles.texts,
+            {maxHeight: height * MAX_MESSAGE_HEIGHT_RATIO},
+          ]}>
+          <AppText variant="heading">{title}</AppText>
+          {message ? <AppText>{message}</AppText> : null}
+        </ScrollView>
+      </Row>
+      {children}
+    </SheetPanel>
+  );
+};
+
+const styles = StyleSheet.create({
+  texts: {flexGrow: 1, flexShrink: 1},
+});
+
+export default FeedbackSheet;

@@ -1,0 +1,63 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet, View} from 'react-native';
+import {radii, spacing, useColors} from '../theme/index.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import Touchable from './Touchable.js';
+
+/** A row with a title. With onPress it is a button and ends in a chevron by default. */
+const ListItem = ({
+  title,
+  subtitle,
+  leading,
+  onPress,
+  trailing = onPress && <Icon icon={ChevronRight} color="textBody" />,
+  background = 'surface',
+  label = [title, subtitle].filter(Boolean).join(', '),
+  style,
+  ...touchableProps
+}) => {
+  const colors = useColors();
+  const itemStyle = [
+    styles.item,
+    {backgroundColor: colors[background]},
+    !leading && styles.withoutLeading,
+    style,
+  ];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="bodyBold">{title}</AppText>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={itemStyle}
+      {...touchableProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={itemStyle}>{content}</View>
+  );
+};
+
+const styles = StyleSheet.create({
+  item: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.listItem,
+  },
+  withoutLeading: {paddingHorizontal: spacing.lg},
+  texts: {flex: 1},
+});
+
+export default ListItem;

@@ -1,0 +1,32 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {MAX_SEARCH_LENGTH} from '../config/inputLimits.js';
+import Icon from './Icon.js';
+import IconButton from './IconButton.js';
+import TextField from './TextField.js';
+
+const SearchField = ({label, value, onChangeText, ...fieldProps}) => (
+  <TextField
+    label={label}
+    isLabelHidden
+    placeholder={label}
+    background="surface"
+    enterKeyHint="search"
+    maxLength={MAX_SEARCH_LENGTH}
+    value={value}
+    onChangeText={onChangeText}
+    leading={<Icon icon={Search} color="textSecondary" size={20} />}
+    trailing={
+      value !== '' && (
+        <IconButton
+          icon={X}
+          label="Clear search"
+          onPress={() => onChangeText('')}
+        />
+      )
+    }
+    {...fieldProps}
+  />
+);
+
+export default SearchField;

@@ -1,0 +1,4 @@
+export const CaseBriefScreen = () => null;
+export const CoachChatScreen = () => null;
+export const CoachCallScreen = () => null;
+export const CoachResultScreen = () => null;

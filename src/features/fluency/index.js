@@ -1,0 +1,3 @@
+export const FluencyLabScreen = () => null;
+export const FluencySessionScreen = () => null;
+export const FluencyResultScreen = () => null;

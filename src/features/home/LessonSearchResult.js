@@ -1,0 +1,28 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {memo} from 'react';
+import Icon from '../../components/Icon.js';
+import IconTile from '../../components/IconTile.js';
+import ListItem from '../../components/ListItem.js';
+import {getFields} from '../../course/index.js';
+import {FIELD_APPEARANCES} from '../../theme/index.js';
+
+const LessonSearchResult = ({lesson, isLocked, onPress}) => {
+  const {title, level, fieldId, wordTexts} = lesson;
+  const {name} = getFields().find(field => field.id === fieldId);
+  return (
+    <ListItem
+      title={title}
+      subtitle={`${name} · ${level}\n${wordTexts.join(', ')}`}
+      label={`${title}, ${name}, ${level}${isLocked ? ', Locked' : ''}`}
+      leading={<IconTile {...FIELD_APPEARANCES[fieldId]} />}
+      trailing={
+        isLocked ? (
+          <Icon icon={Lock} color="textSecondary" size={20} />
+        ) : undefined
+      }
+      onPress={() => onPress(lesson)}
+    />
+  );
+};
+
+export default memo(LessonSearchResult);

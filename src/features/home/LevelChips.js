@@ -1,0 +1,43 @@
+import {StyleSheet} from 'react-native';
+import {useStore} from 'zustand';
+import Chip from '../../components/Chip.js';
+import Row from '../../components/Row.js';
+import {LEVELS} from '../../course/index.js';
+import {contentColumn, createStylesHook, spacing} from '../../theme/index.js';
+
+const LevelChips = ({visibleLevelStore, onSelect, onLayout}) => {
+  const styles = useStyles();
+  const visibleLevel = useStore(visibleLevelStore);
+  return (
+    <Row
+      gap="xs"
+      role="radiogroup"
+      aria-label="Level"
+      style={styles.chips}
+      onLayout={onLayout}>
+      {LEVELS.map(level => (
+        <Chip
+          key={level}
+          text={level}
+          label={`Level ${level}`}
+          isSelected={level === visibleLevel}
+          onPress={() => onSelect(level)}
+          style={styles.chip}
+        />
+      ))}
+    </Row>
+  );
+};
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    chips: {
+      ...contentColumn,
+      paddingBottom: spacing.sm,
+      backgroundColor: colors.background,
+    },
+    chip: {flex: 1, paddingHorizontal: 0},
+  }),
+);
+
+export default LevelChips;

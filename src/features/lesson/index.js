@@ -1,0 +1,2 @@
+export {default as LessonScreen} from './LessonScreen.js';
+export {default as SummaryScreen} from './SummaryScreen.js';

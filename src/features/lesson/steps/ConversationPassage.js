@@ -1,0 +1,34 @@
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import ChatBubble from '../../../components/ChatBubble.js';
+import SpokenLine from '../../../components/SpokenLine.js';
+import {spacing} from '../../../theme/index.js';
+import PassageCard from './PassageCard.js';
+
+/** Two speakers' lines, as bubbles on opposite sides. */
+const ConversationPassage = ({speakers, lines}) => (
+  <PassageCard
+    title={speakers.map(speaker => speaker.name).join(' and ')}
+    subtitle="Tap a line to hear it"
+    clips={lines.map(line => line.clip)}>
+    {lines.map(({speakerIndex, clip}) => (
+      <ChatBubble
+        key={clip.id}
+        isOwn={speakerIndex === 1}
+        background={speakerIndex === 1 ? 'background' : 'surfaceVariant'}
+        style={styles.bubble}>
+        <SpokenLine caption={speakers[speakerIndex].name} clip={clip} />
+      </ChatBubble>
+    ))}
+  </PassageCard>
+);
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '92%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});
+
+export default memo(ConversationPassage);

@@ -1,0 +1,131 @@
+import Mic from 'lucide-react-native/icons/mic';
+import {StyleSheet} from 'react-native';
+import AppText from '../../../components/AppText.js';
+import Card from '../../../components/Card.js';
+import ChatBubble from '../../../components/ChatBubble.js';
+import IconButton from '../../../components/IconButton.js';
+import SpeechNotice from '../../../components/SpeechNotice.js';
+import SpokenLine from '../../../components/SpokenLine.js';
+import TextField from '../../../components/TextField.js';
+import {MAX_SENTENCE_LENGTH} from '../../../config/inputLimits.js';
+import {checkAnswer} from '../../../domain/answerCheck.js';
+import {spacing} from '../../../theme/index.js';
+import AttemptFeedback from './AttemptFeedback.js';
+import CheckFooter from './CheckFooter.js';
+import GrammarNote from './GrammarNote.js';
+import ListeningFooter from './ListeningFooter.js';
+import StepLayout from './StepLayout.js';
+import {useAutoPlay} from './useAutoPlay.js';
+import {useScrollToEnd} from './useScrollToEnd.js';
+import {useSpeechInput} from './useSpeechInput.js';
+import {useStepAttempts} from './useStepAttempts.js';
+
+const EMPTY_RESPONSE = {text: ''};
+
+function getFeedbackMessage(question, answerText) {
+  const messagesByReason = {
+    tooShort: 'Answer with a full sentence of three words or more.',
+    promptRepeated: 'That is the question. Give your own answer.',
+    keywordList: 'Put the words into a full sentence.',
+    missingKeyword: question.instruction,
+  };
+  const {reason} = checkAnswer(question, answerText);
+  return (
+    messagesByReason[reason] ??
+    'You used the right words. Now compare with our answer.'
+  );
+}
+
+const ConversationQuestionStep = ({step, onContinue}) => {
+  const question = step.payload;
+  const {
+    response,
+    attempt,
+    isAnswered,
+    updateResponse,
+    checkResponse,
+    clearAttempt,
+  } = useStepAttempts(step, EMPTY_RESPONSE);
+  // Speech fills the field, so the learner can fix what the recogniser misheard.
+  const speechInput = useSpeechInput({onHeard: text => updateResponse({text})});
+  const {isListening, liveTranscript, failureStatus} = speechInput;
+  const showsModelAnswer = attempt !== null && isAnswered;
+  const scrollRef = useScrollToEnd(attempt ?? failureStatus);
+  const canCheck = !attempt && response.text.trim() !== '';
+  useAutoPlay(question.promptClip, isAnswered);
+
+  const renderFooter = () => {
+    if (isListening) {
+      return <ListeningFooter speechInput={speechInput} />;
+    }
+    return attempt ? (
+      <AttemptFeedback
+        isCorrect={attempt.correct}
+        title={attempt.correct ? 'Good answer!' : 'Not quite'}
+        message={getFeedbackMessage(question, response.text)}
+        onRetry={!attempt.correct && clearAttempt}
+        onContinue={isAnswered && onContinue}
+      />
+    ) : (
+      <CheckFooter isDisabled={!canCheck} onCheck={checkResponse} />
+    );
+  };
+
+  const microphoneButton = !attempt && (
+    <IconButton
+      icon={Mic}
+      label="Say your answer"
+      background="primary"
+      color="onPrimary"
+      isDisabled={isListening}
+      onPress={speechInput.startListening}
+    />
+  );
+
+  return (
+    <StepLayout
+      caption="Conversation"
+      title="Answer the question"
+      footer={renderFooter()}
+      scrollRef={scrollRef}>
+      {question.grammarNote && <GrammarNote note={question.grammarNote} />}
+      <ChatBubble style={styles.prompt}>
+        <SpokenLine clip={question.promptClip} />
+      </ChatBubble>
+      <Card>
+        <AppText variant="bodyBold">{question.instruction}</AppText>
+        <TextField
+          label="Your answer"
+          isLabelHidden
+          placeholder={question.sentenceStarter}
+          multiline
+          autoCapitalize="sentences"
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          value={isListening ? liveTranscript : response.text}
+          maxLength={MAX_SENTENCE_LENGTH}
+          readOnly={isListening || attempt?.correct}
+          status={attempt && (attempt.correct ? 'right' : 'wrong')}
+          trailing={microphoneButton}
+          inputStyle={styles.input}
+          onChangeText={text => updateResponse({text})}
+          onSubmitEditing={() => canCheck && checkResponse()}
+        />
+      </Card>
+      {failureStatus && !attempt && <SpeechNotice status={failureStatus} />}
+      {showsModelAnswer && (
+        <Card style={styles.modelAnswer}>
+          <SpokenLine caption="You could say" clip={question.modelAnswerClip} />
+        </Card>
+      )}
+    </StepLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  prompt: {maxWidth: '100%'},
+  input: {minHeight: 100},
+  modelAnswer: {paddingVertical: spacing.lg},
+});
+
+export default ConversationQuestionStep;

@@ -1,0 +1,44 @@
+import Check from 'lucide-react-native/icons/check';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import X from 'lucide-react-native/icons/x';
+import {StyleSheet} from 'react-native';
+import AppText from '../../../components/AppText.js';
+import Card from '../../../components/Card.js';
+import Icon from '../../../components/Icon.js';
+import IconTile from '../../../components/IconTile.js';
+import Row from '../../../components/Row.js';
+import {spacing} from '../../../theme/index.js';
+
+const GrammarNote = ({note}) => (
+  <Card style={styles.card}>
+    <Row>
+      <IconTile icon={Lightbulb} color="accent" size={32} />
+      <AppText variant="bodyBold" role="heading">
+        {note.title}
+      </AppText>
+    </Row>
+    <AppText>{note.explanation}</AppText>
+    <Row gap="sm">
+      <Icon icon={X} color="error" size={18} />
+      <AppText
+        color="error"
+        aria-label={`Wrong: ${note.incorrectExample}`}
+        style={styles.incorrect}>
+        {note.incorrectExample}
+      </AppText>
+    </Row>
+    <Row gap="sm">
+      <Icon icon={Check} color="success" size={18} />
+      <AppText color="success" aria-label={`Right: ${note.correctExample}`}>
+        {note.correctExample}
+      </AppText>
+    </Row>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.sm},
+  incorrect: {textDecorationLine: 'line-through'},
+});
+
+export default GrammarNote;

@@ -1,0 +1,57 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import Flame from 'lucide-react-native/icons/flame';
+import Target from 'lucide-react-native/icons/target';
+import Zap from 'lucide-react-native/icons/zap';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText.js';
+import ChoiceCard from '../../components/ChoiceCard.js';
+import IconTile from '../../components/IconTile.js';
+import Illustration from '../../components/Illustration.js';
+import {DAILY_GOAL_MINUTES} from '../../domain/minutes.js';
+import {spacing} from '../../theme/index.js';
+
+const GOAL_DETAILS = {
+  5: {icon: Coffee, color: 'cyan', description: 'A coffee break'},
+  10: {icon: Target, color: 'mint', description: 'A steady habit'},
+  20: {icon: Zap, color: 'coral', description: 'Fast progress'},
+};
+
+const GoalPicker = ({dailyGoalMin, onChange}) => (
+  <>
+    <AppText variant="title" role="heading">
+      Set your daily goal
+    </AppText>
+    <AppText>
+      Meet it each day to build a streak. You can change it in Settings.
+    </AppText>
+    <View role="radiogroup" aria-label="Daily goal" style={styles.goals}>
+      {DAILY_GOAL_MINUTES.map(minutes => {
+        const {icon, color, description} = GOAL_DETAILS[minutes];
+        const title = `${minutes} minutes a day`;
+        return (
+          <ChoiceCard
+            key={minutes}
+            label={title}
+            isSelected={minutes === dailyGoalMin}
+            onPress={() => onChange(minutes)}
+            style={styles.card}>
+            <IconTile icon={icon} color={color} />
+            <View style={styles.texts}>
+              <AppText variant="subheading">{title}</AppText>
+              <AppText variant="caption">{description}</AppText>
+            </View>
+          </ChoiceCard>
+        );
+      })}
+    </View>
+    <Illustration icon={Flame} />
+  </>
+);
+
+const styles = StyleSheet.create({
+  goals: {gap: spacing.md, marginTop: spacing.sm, marginBottom: spacing.xl},
+  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  texts: {flex: 1, paddingRight: spacing.xxl},
+});
+
+export default GoalPicker;

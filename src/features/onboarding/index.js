@@ -1,0 +1,1 @@
+export {default as OnboardingScreen} from './OnboardingScreen.js';

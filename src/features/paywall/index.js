@@ -1,0 +1,2 @@
+export const useEntitlementSync = () => null;
+export const PaywallScreen = () => null;

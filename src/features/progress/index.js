@@ -1,0 +1,2 @@
+export const ProgressScreen = () => null;
+export const Celebrations = () => null;

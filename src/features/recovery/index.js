@@ -1,0 +1,2 @@
+export {default as RecoveryScreen} from './RecoveryScreen.js';
+export {default as StorageAlerts} from './StorageAlerts.js';

@@ -1,0 +1,3 @@
+export const SettingsScreen = () => null;
+export const LegalScreen = () => null;
+export const CreditsScreen = () => null;

@@ -1,0 +1,2 @@
+export const WordsScreen = () => null;
+export const PracticeScreen = () => null;

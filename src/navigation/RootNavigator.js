@@ -1,0 +1,48 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {ROUTES} from '../config/routeNames.js';
+import {OnboardingScreen} from '../features/onboarding/index.js';
+import {useEntitlementSync} from '../features/paywall/index.js';
+import {Celebrations} from '../features/progress/index.js';
+import {useAppStore} from '../store/StoreContext.js';
+import {useColors} from '../theme/index.js';
+import {STACK_SCREENS} from './stackScreens.js';
+import TabNavigator from './TabNavigator.js';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {headerShown: false, freezeOnBlur: true};
+
+const RootNavigator = () => {
+  const colors = useColors();
+  const isOnboarded = useAppStore(state => state.settings.freeFieldId !== null);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: {...DefaultTheme.colors, background: colors.background},
+    }),
+    [colors],
+  );
+  useEntitlementSync();
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
+            {STACK_SCREENS.map(screenProps => (
+              <Stack.Screen key={screenProps.name} {...screenProps} />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name={ROUTES.onboarding} component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+      <Celebrations />
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,53 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import House from 'lucide-react-native/icons/house';
+import Mic from 'lucide-react-native/icons/mic';
+import Settings from 'lucide-react-native/icons/settings';
+import {ROUTES} from '../config/routeNames.js';
+import TabBar from './TabBar.js';
+
+const Tabs = createBottomTabNavigator();
+
+const SCREEN_OPTIONS = {headerShown: false, freezeOnBlur: true};
+
+const TAB_SCREENS = [
+  {
+    name: ROUTES.home,
+    options: {title: 'Home', icon: House},
+    getComponent: () => require('../features/home/index.js').HomeScreen,
+  },
+  {
+    name: ROUTES.words,
+    options: {title: 'My Words', icon: BookOpen},
+    getComponent: () => require('../features/words/index.js').WordsScreen,
+  },
+  {
+    name: ROUTES.fluencyLab,
+    options: {title: 'Fluency Lab', icon: Mic},
+    getComponent: () =>
+      require('../features/fluency/index.js').FluencyLabScreen,
+  },
+  {
+    name: ROUTES.progress,
+    options: {title: 'Progress', icon: ChartColumn},
+    getComponent: () => require('../features/progress/index.js').ProgressScreen,
+  },
+  {
+    name: ROUTES.settings,
+    options: {title: 'Settings', icon: Settings},
+    getComponent: () => require('../features/settings/index.js').SettingsScreen,
+  },
+];
+
+const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
+
+const TabNavigator = () => (
+  <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+    {TAB_SCREENS.map(screenProps => (
+      <Tabs.Screen key={screenProps.name} {...screenProps} />
+    ))}
+  </Tabs.Navigator>
+);
+
+export default TabNavigator;

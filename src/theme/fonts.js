@@ -1,0 +1,9 @@
+import {Inter_400Regular} from '@expo-google-fonts/inter/400Regular';
+import {Nunito_600SemiBold} from '@expo-google-fonts/nunito/600SemiBold';
+import {Nunito_800ExtraBold} from '@expo-google-fonts/nunito/800ExtraBold';
+
+export const fontAssets = {
+  Inter_400Regular,
+  Nunito_600SemiBold,
+  Nunito_800ExtraBold,
+};

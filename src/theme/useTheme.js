@@ -1,0 +1,18 @@
+import {useColorScheme} from 'react-native';
+import {darkColors, lightColors} from './colors.js';
+
+export function useColors() {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+/** Returns a hook for the style sheet that createStyles builds, once per theme. */
+export function createStylesHook(createStyles) {
+  const stylesByColors = new Map();
+  return function useStyles() {
+    const colors = useColors();
+    if (!stylesByColors.has(colors)) {
+      stylesByColors.set(colors, createStyles(colors));
+    }
+    return stylesByColors.get(colors);
+  };
+}
