@@ -26,8 +26,8 @@ function parseLesson(rootDirectory, slot) {
   let json;
   try {
     json = readJsonFile(path.join(rootDirectory, file));
-  } catch (error) {
-    return {findings: [{file, message: `invalid JSON: ${error.message}`}]};
+  } catch (parseError) {
+    return {findings: [{file, message: `invalid JSON: ${parseError.message}`}]};
   }
   const {data, error} = lessonSchema.safeParse(json);
   if (error) {

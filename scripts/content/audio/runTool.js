@@ -6,10 +6,10 @@ import {promisify} from 'node:util';
 
 export const runTool = promisify(execFile);
 
-export async function withTemporaryDirectory(useDirectory) {
+export async function withTemporaryDirectory(runTask) {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'deskspeak-audio-'));
   try {
-    return await useDirectory(directory);
+    return await runTask(directory);
   } finally {
     fs.rmSync(directory, {recursive: true});
   }

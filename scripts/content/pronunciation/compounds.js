@@ -16,21 +16,29 @@ function findStressedOffset(compounds, tokens) {
   return compounds.get(key);
 }
 
-/** Leaves a listed compound, such as "cash flow", with one primary stress. */
-export function applyCompoundStress(compounds, tokens, words) {
-  const stressedWords = [...words];
-  for (let start = 0; start < tokens.length; start += 1) {
-    const maxEnd = Math.min(start + MAX_COMPOUND_LENGTH, tokens.length);
-    for (let end = start + 2; end <= maxEnd; end += 1) {
-      const stressedOffset = findStressedOffset(compounds, tokens.slice(start, end));
-      for (let index = start; stressedOffset !== undefined && index < end; index += 1) {
-        if (index !== start + stressedOffset) {
-          stressedWords[index] = {...words[index], phonemes: demoteStress(words[index].phonemes), followsMainStress: index > start + stressedOffset};
-        }
-      }
+function findCompoundAt(compounds, tokens, startIndex) {
+  const maxEndIndex = Math.min(startIndex + MAX_COMPOUND_LENGTH, tokens.length) - 1;
+  for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex -= 1) {
+    const stressedOffset = findStressedOffset(compounds, tokens.slice(startIndex, endIndex + 1));
+    if (stressedOffset !== undefined) {
+      return {startIndex, endIndex, mainIndex: startIndex + stressedOffset};
     }
   }
-  return stressedWords;
+  return undefined;
+}
+
+/** Marks each token's position in a listed compound, such as "cash flow". */
+export function markCompounds(compounds, tokens) {
+  const spans = tokens.flatMap((_, index) => findCompoundAt(compounds, tokens, index) ?? []);
+  return tokens.map((token, index) => {
+    const span = spans.find(({startIndex, endIndex}) => index >= startIndex && index <= endIndex);
+    return span ? {...token, endsCompound: index === span.endIndex, mainStressOffset: index - span.mainIndex} : token;
+  });
+}
+
+/** Leaves a compound with one primary stress. */
+export function applyCompoundStress(word, {mainStressOffset = 0}) {
+  return mainStressOffset === 0 ? word : {...word, phonemes: demoteStress(word.phonemes), followsMainStress: mainStressOffset > 0};
 }
 
 /** Stresses a taught phrase as a dictionary does, on its last accented word: ˌkʌt ˈkɔrnɚz. */

@@ -19,13 +19,14 @@ const UNSTRESSED_WORDS = createWordSet(
 const PREPOSITIONS = createWordSet('at for from of to');
 const AUXILIARIES = createWordSet('am is are was were can will would shall should could must have has had do does did');
 const MAIN_VERBS = createWordSet('have has had do does did');
+const INFINITIVE_CUE_PATTERN = /^(to|can|will|would|could|should|must|let's|\w+n't|\w+'ll|\w+'d)$/;
 const STRANDING_WORDS = createWordSet(
-  `is was are were isn't wasn't would will and but or so if when because unless until than as at by for
+  `is was are were isn't wasn't would will and but or if when because unless until than as instead by for
   from in into of on to with without during`,
 );
 const ELLIPSIS_FOLLOWERS = createWordSet('and but or if because unless to by');
 const PARTICLE_VERBS = {
-  in: /^(log|sign|check|clock|dial|opt|weigh|fill|plug|zoom|lock|chip|cash|kick|step|bring|brought|come|came|hand|loop|rein|phas|factor|buy)/,
+  in: /^(log|sign|check|clock|dial|opt|weigh|fill|plug|zoom|lock|chip|cash|kick|step|bring|brought|come|came|hand|loop|rein|phas|factor|buy|settl)/,
   on: /^(log|mov|carr|hold|hang|turn|switch|take|taking|took|pass)/,
 };
 const OBJECT_PRONOUNS = createWordSet('it them me you us him her that this');
@@ -33,13 +34,14 @@ const OBJECT_PRONOUNS = createWordSet('it them me you us him her that this');
 function isParticle(tokens, index) {
   const verbIndex = OBJECT_PRONOUNS.has(tokens[index - 1]?.word) ? index - 2 : index - 1;
   const verb = tokens[verbIndex];
-  return Boolean(verb && !verb.endsClause && verb.tag !== 'NOUN' && PARTICLE_VERBS[tokens[index].word]?.test(verb.word));
+  return Boolean(verb && !verb.endsClause && (verb.tag !== 'NOUN' || verbIndex === 0) && PARTICLE_VERBS[tokens[index].word]?.test(verb.word));
 }
 
 function isStressed(tokens, index) {
   const {word, tag, endsClause} = tokens[index];
   const nextToken = endsClause ? undefined : tokens[index + 1];
-  if (MAIN_VERBS.has(word) && tag === 'VERB') {
+  const isMainDo = word === 'do' && INFINITIVE_CUE_PATTERN.test(tokens[index - 1]?.word);
+ if (isMainDo || (MAIN_VERBS.has(word) && tag === 'VERB')) {
     return true;
   }
   if (AUXILIARIES.has(word)) {
@@ -49,7 +51,7 @@ function isStressed(tokens, index) {
     return !nextToken || tag === 'ADV' || (word === 'that' && tag === 'DET');
   }
   if (Object.hasOwn(PARTICLE_VERBS, word)) {
-    return isParticle(tokens, index) || (!nextToken && tokens[index - 1]?.isHyphenated);
+    return isParticle(tokens, index) || (tokens[index - 1]?.isHyphenated && !tokens[index].isHyphenated);
   }
   return endsClause && (index === 0 || tokens[index - 1].endsClause);
 }

@@ -3,6 +3,8 @@ import {listStems} from './inflections.js';
 const DETERMINER_PATTERN = /^(a|an|the|my|our|your|their|his|its|every|any|no|another|each|whose|of|for|in|on|with|per)$/;
 const VERB_CUE_PATTERN =
   /^(i|we|they|he|she|please|let's|can|can't|cannot|could|will|won't|would|shall|should|must|might|(do|does|did|could|would|should)n't|\w+'ll|\w+'d)$/;
+const OBJECT_CUE_PATTERN = /^(a|an|the|my|our|your|their|its|it|me|us|him|them|mine|what|what's)$/;
+const LINKING_VERB_PATTERN = /^(be|is|are|was|were|been|isn't|aren't|go|goes|going|gone|went)$/;
 const PERFECT_OR_PASSIVE_PATTERN = /^(have|has|had|having|is|are|was|were|be|been|being|\w+'ve|(have|has|had|is|was)n't)$/;
 const BASE_FORM_CUE_PATTERN = /^(to|do|does|did|please|let's|can|can't|cannot|could|will|won't|would|shall|should|may|must|might|rather|(do|does|did|could|would|should)n't|\w+'ll)$/;
 const SKIPPED_TAGS = ['ADV', 'PRON'];
@@ -21,13 +23,23 @@ export function findHeteronym(heteronyms, word) {
 }
 
 function getWordClass(tokens, index) {
+  const {tag, endsClause, endsCompound} = tokens[index];
   const previousToken = tokens[index - 1];
   const previousWord = previousToken?.endsClause === false ? previousToken.word : '';
-  const taggedClass = CLASS_BY_TAG[tokens[index].tag];
-  if (DETERMINER_PATTERN.test(previousWord)) {
-    return taggedClass === 'noun' ? 'noun' : 'adjective';
+  const nextWord = endsClause ? '' : tokens[index + 1].word;
+  if (endsCompound || nextWord === 'of') {
+    return 'noun';
   }
-  return VERB_CUE_PATTERN.test(previousWord) ? 'verb' : taggedClass;
+  if (DETERMINER_PATTERN.test(previousWord)) {
+    return CLASS_BY_TAG[tag] === 'noun' ? 'noun' : 'adjective';
+  }
+  if (LINKING_VERB_PATTERN.test(previousWord)) {
+    return 'adjective';
+  }
+  if (VERB_CUE_PATTERN.test(previousWord) || OBJECT_CUE_PATTERN.test(nextWord)) {
+    return 'verb';
+  }
+  return CLASS_BY_TAG[tag];
 }
 
 // "I read it" has no cue for its tense, so it stays unresolved.

@@ -32,10 +32,10 @@ const INFLECTION_RULES = [
   [/ed$/, 'e', appendEd],
   [/ed$/, '', appendEd],
   [/ied$/, 'y', appendEd],
-  [/(.)\1ed$/, '$1', appendEd],
+  [/([^s])\1ed$/, '$1', appendEd],
   [/ing$/, 'e', appendIng],
   [/ing$/, '', appendIng],
-  [/(.)\1ing$/, '$1', appendIng],
+  [/([^s])\1ing$/, '$1', appendIng],
 ];
 
 /** Lists the stems that `word` could be a regular inflection of. */

@@ -2,12 +2,12 @@ import numberToWords from 'number-to-words';
 
 const NUMBER = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
 const MONEY_PATTERN = new RegExp(
-  String.raw`(\b(?:an?|the|our|your|their|this|that) )?\$(${NUMBER})(?: (thousand|million|billion|trillion))?(?=( [a-z]+)?)`,
+  String.raw`(\b(?:an?(?: [a-z]+)?|the|my|our|your|his|her|its|their|this|that) )?\$(${NUMBER})(?: (thousand|million|billion|trillion))?(?=( [a-z]+)?)`,
   'gi',
 );
 // After one of these, an amount is a noun ("the $50 is…") and keeps its plural.
 const NON_NOUN_PATTERN =
-  /^ (a|an|the|and|or|but|so|as|at|by|for|from|in|into|of|on|per|to|with|is|was|will|would|can|could|has|had|that|i|you|we|they|he|she|it|back|today|now|until|covers|goes|buys|comes|includes)$/i;
+  /^ (a|an|the|and|or|but|so|as|at|by|for|from|in|into|of|on|per|to|with|is|was|will|would|can|could|has|had|that|i|you|we|they|he|she|it|back|now|until|after|over|under|more|less|each|every|this|first|last|next|covers|goes)$/i;
 const TIME_PATTERN = /\b(\d{1,2}):(\d{2})\b( [ap]\.m\.)?/g;
 const YEAR_PATTERN = /(?<![\d,.])\b(19|20)(\d{2})(s?)\b(?![,.]\d|%)/g;
 const LABEL_PATTERN =

@@ -1,4 +1,4 @@
-import {applyCitationStress, applyCompoundStress} from './compounds.js';
+import {applyCitationStress, applyCompoundStress, markCompounds} from './compounds.js';
 import {lookUpDictionary, lookUpInflection} from './dictionary.js';
 import {getSemiModalForm, getWeakForm, hasWeakForm, isUnstressedFunctionWord} from './functionWords.js';
 import {chooseVariant, findHeteronym} from './heteronyms.js';
@@ -90,7 +90,7 @@ export function pronounceClip({text, taughtWord, isCitationForm}, lexicon, overr
   const {sentences, errors} = attachOverrides(parseSentences(text), overrides);
 
   function pronounceSentence(sentence) {
-    const {tokens} = sentence;
+    const tokens = markCompounds(lexicon.compounds, sentence.tokens);
     const words = [];
     // Right to left, because "the" and "to" depend on the next sound.
     for (let index = tokens.length - 1; index >= 0; index -= 1) {
@@ -102,7 +102,7 @@ export function pronounceClip({text, taughtWord, isCitationForm}, lexicon, overr
         words.unshift({word, endsClause, phonemes: []});
       }
     }
-    const stressedWords = applyCompoundStress(lexicon.compounds, tokens, words);
+    const stressedWords = words.map((word, index) => applyCompoundStress(word, tokens[index]));
 return {words: isCitationForm ? applyCitationStress(stressedWords) : stressedWords, isRising: hasRisingIntonation(sentence)};
   }
 
