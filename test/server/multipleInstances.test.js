@@ -1,0 +1,195 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {CallClient} from './support/CallClient.js';
+import {startScript} from './support/childProcesses.js';
+import {ManualClock} from './support/ManualClock.js';
+import {
+  advanceCall,
+  assertError,
+  createFileDatabase,
+  setCycleUsage,
+  startInstance,
+} from './support/testInstances.js';
+import {waitUntil} from './support/waitUntil.js';
+
+const databaseUrl = await createFileDatabase();
+
+async function startInstancePair(context) {
+  const first = await startInstance(context, databaseUrl);
+  const second = await startInstance(context, databaseUrl, {
+    clock: first.clock,
+  });
+  const getClient = index =>
+    first.client.withUrl([first, second][index % 2].url);
+  return {...first, getClient};
+}
+
+function runConcurrently(count, runTask) {
+  return Promise.all(Array.from({length: count}, (_, index) => runTask(index)));
+}
+
+function countOutcomes(responses) {
+  const counts = {};
+  for (const {body} of responses) {
+    const outcome = body.code ?? 'ok';
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
+
+async function issueSocketPaths(getClient, count) {
+  const responses = await runConcurrently(count, index =>
+    getClient(index).withNewSession().requestCall(),
+  );
+  return responses.map(({body}) => body.socketPath);
+}
+
+/** Connects every path at once, alternating instances, and returns the answered calls. */
+async function connectConcurrently(getClient, socketPaths) {
+  const calls = await runConcurrently(socketPaths.length, async index => {
+    const call = await CallClient.connect(
+      getClient(index).url,
+      socketPaths[index],
+    );
+    call.startSession();
+    return call.receive('usage').then(
+      () => call,
+      () => null,
+    );
+  });
+  return calls.filter(Boolean);
+}
+
+test('200 concurrent starts admit exactly 40 chats', async context => {
+  const {client, getClient} = await startInstancePair(context);
+
+  const responses = await runConcurrently(200, index =>
+    getClient(index).withNewSession().sendChat(),
+  );
+
+  assert.deepEqual(countOutcomes(responses), {
+    ok: 40,
+    cycle_limit_reached: 160,
+  });
+  assert.equal((await client.getUsage()).chatsUsed, 40);
+});
+
+test('60 concurrent turns of one session get 27 replies for one chat', async context => {
+  const {client, getClient} = await startInstancePair(context);
+
+  const responses = await runConcurrently(60, index =>
+    getClient(index).sendChatTurn(),
+  );
+
+  assert.deepEqual(countOutcomes(responses), {
+    ok: 27,
+    session_limit_reached: 33,
+  });
+  assert.equal((await client.getUsage()).chatsUsed, 1);
+});
+
+test('concurrent empty endings give a chat back once', async context => {
+  const pair = await startInstancePair(context);
+  await setCycleUsage(pair, {chatCount: 20});
+  await pair.client.sendChat();
+
+  await runConcurrently(20, index =>
+    pair.getClient(index).endChat({turns: []}),
+  );
+
+  assert.equal((await pair.client.getUsage()).chatsUsed, 20);
+});
+
+test('one ticket used on both instances at once starts one call', async context => {
+  const {getClient} = await startInstancePair(context);
+  const [socketPath] = await issueSocketPaths(getClient, 1);
+
+  const calls = await connectConcurrently(
+    getClient,
+    Array(10).fill(socketPath),
+  );
+
+  assert.equal(calls.length, 1);
+});
+
+test('parallel calls cannot overdraw minutes', async context => {
+  const pair = await startInstancePair(context);
+  await setCycleUsage(pair, {callSeconds: 3600 - 20});
+  const socketPaths = await issueSocketPaths(pair.getClient, 20);
+
+  const calls = await connectConcurrently(pair.getClient, socketPaths);
+
+  assert.equal(calls.length, 1);
+  await advanceCall(pair.clock, calls[0], 30);
+  assert.equal((await calls[0].receive('result')).secondsUsed, 30);
+  assertError(
+    await pair.getClient(1).requestCall(),
+    429,
+    'cycle_limit_reached',
+  );
+});
+
+test('a ticket issued earlier is refused once the minutes are used', async context => {
+  const pair = await startInstancePair(context);
+  await setCycleUsage(pair, {callSeconds: 3600 - 5});
+  const [socketPath] = await issueSocketPaths(pair.getClient, 1);
+  const firstCall = await pair.client.startCall();
+  await advanceCall(pair.clock, firstCall, 5);
+  await firstCall.hangUp();
+
+  const call = await CallClient.connect(pair.getClient(1).url, socketPath);
+
+  assert.equal((await call.receive('error')).code, 'cycle_limit_reached');
+});
+
+test('a renewed lease keeps other instances from starting a call', async context => {
+  const {client, clock, getClient} = await startInstancePair(context);
+  const call = await client.startCall();
+  for (const savedSeconds of [3, 6, 9]) {
+    await advanceCall(clock, call, 3);
+    await waitUntil(
+      async () => (await client.getSecondsUsed()) === savedSeconds,
+    );
+  }
+
+  const response = await getClient(1).withNewSession().requestCall();
+
+  assertError(response, 409, 'call_in_progress');
+});
+
+test('a stalled instance ends its call after another takes the lease', async context => {
+  const stalled = await startInstance(context, databaseUrl);
+  const other = await startInstance(context, databaseUrl);
+  const stalledCall = await stalled.client.startCall();
+  other.clock.advanceTime(8000);
+  await stalled.client.withUrl(other.url).withNewSession().startCall();
+
+  stalled.clock.advanceTime(3000);
+
+  assert.equal(
+    (await stalledCall.receive('error')).code,
+    'service_unavailable',
+  );
+});
+
+test('a killed instance loses at most 5 s of metering and frees the learner', async context => {
+  const killed = startScript(context, 'test/server/support/runInstance.js', {
+    DATABASE_URL: databaseUrl,
+  });
+  const {client, clock} = await startInstance(context, databaseUrl, {
+    clock: new ManualClock(Date.now()),
+  });
+  const call = await client.withUrl(await killed.waitForUrl()).startCall();
+  await waitUntil(() => call.getMessages('usage').at(-1).secondsUsed >= 8);
+
+  killed.child.kill('SIGKILL');
+  await call.closed;
+  clock.setTime(Date.now());
+
+  const meteredSeconds = call.getMessages('usage').at(-1).secondsUsed;
+  const lostSeconds = meteredSeconds - (await client.getSecondsUsed());
+  assert.ok(lostSeconds <= 5, `lostSeconds is ${lostSeconds}`);
+  clock.advanceTime(8000);
+  const resumedCall = await client.startCall();
+  assert.equal(resumedCall.getMessages('usage')[0].secondsRemaining, 3600);
+});
