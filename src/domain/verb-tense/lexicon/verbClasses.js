@@ -1,0 +1,47 @@
+import {createWordSet} from './wordClasses.js';
+
+/** Followed by an object and a base form: "let it run". */
+export const CAUSATIVE_VERBS = createWordSet(
+  'let make help have see watch hear feel notice do',
+);
+
+/** Followed by a subjunctive: "I suggest that he call". */
+export const SUBJUNCTIVE_TRIGGERS = createWordSet(`suggest recommend insist
+  demand propose request require ask advise urge prefer important essential
+  vital necessary crucial critical imperative recommendation suggestion
+  requirement condition lest`);
+
+/** Followed by a clause that keeps its own tense: "I learned it takes time". */
+export const REPORTING_VERBS = createWordSet(`say tell learn realize realise
+  know understand explain discover show teach ask wonder hope wish believe
+  notice sure decide promise see check mean`);
+
+/** The speaker's comment on a story, valid in the present in any context. */
+export const COMMENT_VERBS = createWordSet(`think guess suppose remember recall
+  mean believe hope know wish bet reckon`);
+
+/** Acts that a first-person speaker performs by saying them. */
+export const PERFORMATIVE_VERBS = createWordSet(
+  'recommend suggest apologize apologise thank agree swear',
+);
+
+/** States, which can be true at the time of speaking in a story about any time. */
+export const STATIVE_VERBS = new Set([
+  ...COMMENT_VERBS,
+  ...createWordSet(`be have like love hate enjoy prefer want need understand
+    feel seem own appreciate depend matter cost miss doubt mind care expect
+    consist contain include tend deserve sound regret`),
+]);
+
+/** Describe a job or a home, which usually still holds. */
+export const OCCUPATION_VERBS = createWordSet('work live manage');
+
+/** Take the present simple for a fixed future: "the course starts tomorrow". */
+export const TIMETABLE_VERBS = createWordSet(`start begin end finish open close
+  leave arrive depart fly launch expire return meet move retire turn plan intend
+  aim`);
+
+/** Have no passive. */
+export const INTRANSITIVE_VERBS = createWordSet(
+  'happen occur arrive die disappear',
+);

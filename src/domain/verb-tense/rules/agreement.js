@@ -1,0 +1,61 @@
+import {allowsSubjunctive} from '../parser/clauses.js';
+import {hasForm} from '../parser/tokens.js';
+import {getFiniteForm} from './conjugation.js';
+
+function isUnrealWere({verbs: [head], subject, clauseType, isInverted}) {
+  const opener = subject.start.previous.word;
+  return (
+    head.word === 'were' &&
+    (clauseType !== 'main' ||
+      isInverted ||
+      /^(though|suppose|imagine|only|rather)$/.test(opener))
+  );
+}
+
+function getNote(subject, head, expectedWord) {
+  if (/^(be|have|do)$/.test(head.verb.lemma)) {
+    const subjectText = subject.head.word === 'i' ? 'I' : subject.head.word;
+    return `With “${subjectText}”, use “${expectedWord}”.`;
+  }
+  return subject.number === 'singular'
+    ? 'With he, she, it or one thing, the verb ends in -s.'
+    : 'With I, you, we, they or many things, the verb has no -s.';
+}
+
+/** Finds "she work", "they was" and "he don't". */
+export function checkAgreement(group) {
+  const {subject, verbs} = group;
+  const [head] = verbs;
+  if (!subject?.isNumberCertain || head.verb === null) {
+    return null;
+  }
+  const isPresent = ['base', 'present', 'thirdPerson'].some(form =>
+    hasForm(head, form),
+  );
+  const isPast = hasForm(head, 'past');
+  const showsAgreement = isPast ? head.verb.lemma === 'be' : isPresent;
+  if (
+    !showsAgreement ||
+    isUnrealWere(group) ||
+    (hasForm(head, 'base') && allowsSubjunctive(group))
+  ) {
+    return null;
+  }
+  const expectedWord = getFiniteForm(
+    head.verb.lemma,
+    isPast ? 'pastSimple' : 'presentSimple',
+    subject,
+  );
+  const isArentI =
+    group.isInverted &&
+    head.word === 'are' &&
+    head.next.isClitic &&
+    expectedWord === 'am';
+  if (expectedWord === head.word || isArentI) {
+    return null;
+  }
+  return {
+    note: getNote(subject, head, expectedWord),
+    edits: [[head, expectedWord]],
+  };
+}
