@@ -1,13 +1,18 @@
 import {findKeywords, getWordsOutsideKeywords} from './keywordMatch.js';
+import {parseWords} from './text/indexWords.js';
 import {tokenizeWords} from './text/tokenizeWords.js';
 
 const MIN_ANSWER_WORD_COUNT = 3;
 const LIST_CONJUNCTIONS = ['and', 'or'];
 
-const joinWords = text => tokenizeWords(text).join(' ');
+// Expands contractions, so that "whats" repeats "What is".
+const joinWords = text =>
+  parseWords(text)
+    .map(word => word.readings[0])
+    .join(' ');
 
 function isPromptRepeated(prompt, answerText) {
-  const promptSentences = prompt.match(/[^.?!]+/g);
+  const promptSentences = prompt.split(/[.?!]/);
   return [prompt, ...promptSentences]
     .map(joinWords)
     .includes(joinWords(answerText));
