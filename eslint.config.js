@@ -38,7 +38,16 @@ const restrictImports = (files, directories, ...extraPatterns) => ({
 });
 
 export default [
-  {ignores: ['build/', '.cache/', '**/.expo/', 'android/', 'ios/']},
+  {
+    ignores: [
+      'build/',
+      'content/generated/',
+      '.cache/',
+      '**/.expo/',
+      'android/',
+      'ios/',
+    ],
+  },
   ...reactNativeConfig,
   {
     languageOptions: {globals: {...globals.es2025, ...globals.nodeBuiltin}},

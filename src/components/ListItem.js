@@ -9,6 +9,7 @@ import Touchable from './Touchable.js';
 const ListItem = ({
   title,
   subtitle,
+  subtitleLineCount,
   leading,
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} color="textBody" />,
@@ -29,7 +30,11 @@ const ListItem = ({
       {leading}
       <View style={styles.texts}>
         <AppText variant="bodyBold">{title}</AppText>
-        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText variant="caption" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
       {trailing}
     </>

@@ -1,8 +1,13 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Circle from 'react-native-progress/Circle';
-import {useReducedMotion} from 'react-native-reanimated';
-import {useColors} from '../theme/index.js';
+import {ProgressCircle} from 'react-native-progress/Circle';
+import {
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {durations, useColors} from '../theme/index.js';
 
 /** A ring that fills to progress (0 to 1), with its children in the centre. */
 const ProgressRing = ({
@@ -15,19 +20,28 @@ const ProgressRing = ({
   children,
 }) => {
   const colors = useColors();
-  const isMotionReduced = useReducedMotion();
+  const animatedProgress = useSharedValue(0);
   const [drawnProgress, setDrawnProgress] = useState(0);
-  // The circle animates changes only, so it mounts empty.
-  useEffect(() => setDrawnProgress(Math.min(1, progress)), [progress]);
+
+  useEffect(() => {
+    animatedProgress.set(
+      withTiming(Math.min(1, progress), {duration: durations.slow}),
+    );
+  }, [animatedProgress, progress]);
+
+  useAnimatedReaction(
+    () => animatedProgress.get(),
+    value => scheduleOnRN(setDrawnProgress, value),
+  );
+
   return (
     <View accessible role="img" aria-label={label}>
-      <Circle
-        animated={!isMotionReduced}
+      <ProgressCircle
         progress={drawnProgress}
         size={size}
         thickness={thickness}
         borderWidth={0}
-        strokeCap={progress > 0 ? 'round' : 'butt'}
+        strokeCap={drawnProgress > 0 ? 'round' : 'butt'}
         color={colors[color]}
         unfilledColor={colors[trackColor]}
       />

@@ -68,6 +68,7 @@ const LessonCard = ({lesson, isLocked, onPress}) => {
       title={lesson.title}
       subtitle={status ?? lesson.wordTexts.join(', ')}
       label={`${lesson.title}, ${lesson.level}, ${stateLabel}`}
+      subtitleLineCount={status ? undefined : 1}
       leading={tile}
       trailing={trailing}
       onPress={() => onPress(lesson)}

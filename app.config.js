@@ -1,0 +1,68 @@
+import packageManifest from './package.json' with {type: 'json'};
+import {APPLICATION_ID} from './protocol/products.js';
+import {darkColors, lightColors} from './src/theme/colors.js';
+
+const MICROPHONE_PERMISSION =
+  'Deskspeak uses the microphone when you practice speaking and when you call your coach.';
+const SPEECH_PERMISSION =
+  'Deskspeak turns your speech into text to check what you said.';
+
+/** rootPath leads from the Expo project root to the repository root. */
+export function createAppConfig(rootPath) {
+  const getAssetPath = fileName => `${rootPath}/assets/${fileName}`;
+  return {
+    name: 'Deskspeak',
+    slug: 'deskspeak',
+    scheme: 'deskspeak',
+    version: packageManifest.version,
+    platforms: ['ios', 'android'],
+    userInterfaceStyle: 'automatic',
+    icon: getAssetPath('icon.png'),
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      config: {usesNonExemptEncryption: false},
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: getAssetPath('logo.png'),
+        backgroundColor: lightColors.surfaceInverse,
+      },
+      // Expo's template requests these, and the app uses none of them.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      [
+        'expo-audio',
+        {
+          microphonePermission: MICROPHONE_PERMISSION,
+          enableBackgroundPlayback: false,
+        },
+      ],
+      [
+        'expo-speech-recognition',
+        {
+          microphonePermission: MICROPHONE_PERMISSION,
+          speechRecognitionPermission: SPEECH_PERMISSION,
+        },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: getAssetPath('logo.png'),
+          imageWidth: 220,
+          backgroundColor: lightColors.background,
+          dark: {backgroundColor: darkColors.background},
+        },
+      ],
+      `${rootPath}/plugins/withStorageSize.cjs`,
+    ],
+  };
+}
+
+export default createAppConfig('.');

@@ -1,0 +1,3 @@
+const BillingSection = () => null;
+
+export default BillingSection;

@@ -1,0 +1,3 @@
+const CoachSection = () => null;
+
+export default CoachSection;

@@ -1,0 +1,3 @@
+const HandwritingSection = () => null;
+
+export default HandwritingSection;

@@ -1,0 +1,3 @@
+export function getCoachUrl() {
+  return null;
+}
