@@ -1,5 +1,6 @@
+import Pause from 'lucide-react-native/icons/pause';
 import Snail from 'lucide-react-native/icons/snail';
-import Square from 'lucide-react-native/icons/square';
+
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import {useStore} from 'zustand';
 import {useServices} from '../services/ServicesContext.js';
@@ -24,7 +25,12 @@ const AudioButtons = ({
 
   const getButtonProps = (rate, icon, label) =>
     playingRate === rate
-      ? {icon: Square, label: `Stop ${subject}`, onPress: audioPlayer.stop}
+      ? {
+          icon: Pause,
+          isFilled: true,
+          label: `Stop ${subject}`,
+          onPress: audioPlayer.stop,
+        }
       : {
           icon,
           label,

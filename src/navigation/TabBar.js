@@ -33,9 +33,7 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
         aria-selected={isSelected}
         onPress={selectTab}
         style={styles.tab}>
-        <View
-          collapsable={false}
-          style={[styles.tile, isSelected && styles.selectedTile]}>
+        <View style={[styles.tile, isSelected && styles.selectedTile]}>
           <Icon
             icon={icon}
             color={isSelected ? 'onPrimary' : 'textSecondary'}

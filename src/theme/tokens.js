@@ -35,7 +35,7 @@ export const typography = {
 
 /** Returns the radii of the speech-bubble tile: round, with one square corner. */
 export function getTileShape(radius, squareCorner = 'borderBottomLeftRadius') {
-  return {borderRadius: radius, [squareCorner]: Math.max(4, radius / 4.5)};
+  return {borderRadius: radius, [squareCorner]: radius / 4.5};
 }
 
 /** A full-width column on phones and a centred one on tablets. */

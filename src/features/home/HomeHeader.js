@@ -20,6 +20,8 @@ import {
   spacing,
 } from '../../theme/index.js';
 
+const MAX_LARGE_NAME_LENGTH = 10;
+
 const HomeHeader = ({fieldId, onFieldPress}) => {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -32,7 +34,9 @@ const HomeHeader = ({fieldId, onFieldPress}) => {
         onPress={onFieldPress}
         style={[styles.pill, styles.fieldPill]}>
         <IconTile {...FIELD_APPEARANCES[fieldId]} size={32} />
-        <AppText variant="subheading" numberOfLines={1}>
+        <AppText
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'label' : 'subheading'}
+          numberOfLines={2}>
           {name}
         </AppText>
         <Icon icon={ChevronDown} size={20} />

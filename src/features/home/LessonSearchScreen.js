@@ -10,6 +10,7 @@ import Row from '../../components/Row.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import SearchField from '../../components/SearchField.js';
 import {searchLessons} from '../../course/index.js';
+import {useAppStore} from '../../store/StoreContext.js';
 import {contentColumn, spacing} from '../../theme/index.js';
 import LessonSearchResult from './LessonSearchResult.js';
 import {useLessonAccess} from './useLessonAccess.js';
@@ -30,13 +31,23 @@ const SUGGESTED_SITUATIONS = [
   'Travel',
 ];
 
+/** Returns the matching lessons, those of the learner's current field first. */
+function findLessons(query, currentFieldId) {
+  const lessons = query === '' ? [] : searchLessons(query);
+  return [
+    ...lessons.filter(lesson => lesson.fieldId === currentFieldId),
+    ...lessons.filter(lesson => lesson.fieldId !== currentFieldId),
+  ];
+}
+
 const LessonSearchScreen = () => {
   const {bottom} = useSafeAreaInsets();
+  const currentFieldId = useAppStore(state => state.settings.currentFieldId);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query).trim();
   const lessons = useMemo(
-    () => (deferredQuery === '' ? [] : searchLessons(deferredQuery)),
-    [deferredQuery],
+    () => findLessons(deferredQuery, currentFieldId),
+    [deferredQuery, currentFieldId],
   );
   const isAccessible = useLessonAccess();
   const {openLesson, lessonMenu} = useLessonOpener();

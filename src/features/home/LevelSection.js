@@ -9,7 +9,7 @@ import {contentColumn, spacing} from '../../theme/index.js';
 import LessonCard from './LessonCard.js';
 import {useLessonAccess} from './useLessonAccess.js';
 
-export const LEVEL_NAMES = {
+const LEVEL_NAMES = {
   A1: 'Beginner',
   A2: 'Elementary',
   B1: 'Intermediate',

@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Icon from '../../components/Icon.js';
 import IconTile from '../../components/IconTile.js';
 import ListItem from '../../components/ListItem.js';
-import Tag from '../../components/Tag.js';
+
 import {ROUTES} from '../../config/routeNames.js';
 import {getCoachCase} from '../../course/index.js';
 import {canUseCoach} from '../../domain/access.js';
@@ -18,16 +20,17 @@ const BonusCard = ({lesson, isDone}) => {
     characterName,
     aiRole,
   } = getCoachCase(lesson.coachCaseId);
+  const invitation = isUpsell
+    ? 'Practice it live with Pro + AI'
+    : `The AI coach plays your ${aiRole}`;
   return (
     <ListItem
       title={`Bonus: ${mode} with ${characterName}`}
-      subtitle={
-        isDone ? 'See your result' : `The AI coach plays your ${aiRole}`
-      }
+      subtitle={isDone ? 'See your result' : invitation}
       leading={<IconTile icon={COACH_MODE_ICONS[mode]} color="accent" />}
       trailing={
         isUpsell ? (
-          <Tag label="Pro + AI" background="accent" color="onPrimary" />
+          <Icon icon={Lock} color="textSecondary" size={20} />
         ) : undefined
       }
       onPress={() => navigation.navigate(ROUTES.caseBrief, {caseId})}

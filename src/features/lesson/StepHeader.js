@@ -73,12 +73,12 @@ const useStyles = createStylesHook(colors =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 2,
+      gap: 3,
       paddingHorizontal: spacing.xs,
     },
     dot: {
       flex: 1,
-      maxWidth: 10,
+      maxWidth: 7,
       aspectRatio: 1,
       borderRadius: radii.round,
       backgroundColor: colors.track,
@@ -86,7 +86,7 @@ const useStyles = createStylesHook(colors =>
     answeredDot: {backgroundColor: colors.textBody},
     currentDot: {
       flex: 2.5,
-      maxWidth: 25,
+      maxWidth: 18,
       aspectRatio: 2.5,
       backgroundColor: colors.primary,
     },

@@ -7,6 +7,7 @@ import IconButton from '../../../components/IconButton.js';
 import SpeechNotice from '../../../components/SpeechNotice.js';
 import SpokenLine from '../../../components/SpokenLine.js';
 import TextField from '../../../components/TextField.js';
+import {useSpeechInput} from '../../../components/useSpeechInput.js';
 import {MAX_SENTENCE_LENGTH} from '../../../config/inputLimits.js';
 import {checkAnswer} from '../../../domain/answerCheck.js';
 import {spacing} from '../../../theme/index.js';
@@ -17,7 +18,6 @@ import ListeningFooter from './ListeningFooter.js';
 import StepLayout from './StepLayout.js';
 import {useAutoPlay} from './useAutoPlay.js';
 import {useScrollToEnd} from './useScrollToEnd.js';
-import {useSpeechInput} from './useSpeechInput.js';
 import {useStepAttempts} from './useStepAttempts.js';
 
 const EMPTY_RESPONSE = {text: ''};

@@ -37,7 +37,10 @@ function getFeedbackMessage({passed, words, tryIndex}) {
 
 const Guide = ({clip, opacity}) => (
   <View>
-    <View aria-hidden={opacity < 1} style={[styles.guide, {opacity}]}>
+    <View
+      testID="copy-guide"
+      aria-hidden={opacity < 1}
+      style={[styles.guide, {opacity}]}>
       <AppText variant={getSentenceVariant(clip.text)}>{clip.text}</AppText>
       <AppText variant="ipa">/{clip.ipa}/</AppText>
     </View>

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import Check from 'lucide-react-native/icons/check';
 import Button from '../../../components/Button.js';
 import Footer from '../../../components/Footer.js';
 import LevelMeter from '../../../components/LevelMeter.js';
@@ -6,11 +6,7 @@ import LevelMeter from '../../../components/LevelMeter.js';
 const ListeningFooter = ({speechInput}) => (
   <Footer>
     <LevelMeter level={speechInput.level} />
-    <Button
-      label="I’m done"
-      icon={Square}
-      onPress={speechInput.stopListening}
-    />
+    <Button label="I’m done" icon={Check} onPress={speechInput.stopListening} />
   </Footer>
 );
 

@@ -1,6 +1,9 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
+import Button from '../../../components/Button.js';
+import Footer from '../../../components/Footer.js';
 import {getQuizQuestions} from '../../../domain/quiz.js';
 import {playResultHaptic} from '../../../services/haptics.js';
 import {spacing} from '../../../theme/index.js';
@@ -8,6 +11,7 @@ import AttemptFeedback from './AttemptFeedback.js';
 import CheckFooter from './CheckFooter.js';
 import QuizOption from './QuizOption.js';
 import StepLayout from './StepLayout.js';
+import {useIsScrolledToEnd} from './useIsScrolledToEnd.js';
 import {useScrollToEnd} from './useScrollToEnd.js';
 import {useStepAttempts} from './useStepAttempts.js';
 
@@ -45,6 +49,8 @@ const QuizStep = ({step, caption, title, onContinue, children}) => {
   const [selectedIndex, setSelectedIndex] = useState(null);
   const [showsFeedback, setShowsFeedback] = useState(isAnswered);
   const scrollRef = useScrollToEnd(showsFeedback ? 'feedback' : questionIndex);
+
+  const {isScrolledToEnd, scrollProps} = useIsScrolledToEnd();
 
   const checkSelection = () => {
     const choices = [...response.choices];
@@ -100,6 +106,22 @@ const QuizStep = ({step, caption, title, onContinue, children}) => {
     </View>
   );
 
+  const answerFooter =
+    isScrolledToEnd || selectedIndex !== null ? (
+      <CheckFooter
+        isDisabled={selectedIndex === null}
+        onCheck={checkSelection}
+      />
+    ) : (
+      <Footer>
+        <Button
+          label="Go to the question"
+          icon={ArrowDown}
+          onPress={() => scrollRef.current.scrollToEnd()}
+        />
+      </Footer>
+    );
+
   const canContinue = isAnswered || isSolved(questionIndex);
   const footer = showsFeedback ? (
     <AttemptFeedback
@@ -112,7 +134,7 @@ const QuizStep = ({step, caption, title, onContinue, children}) => {
       onContinue={canContinue && (isAnswered ? onContinue : showNextQuestion)}
     />
   ) : (
-    <CheckFooter isDisabled={selectedIndex === null} onCheck={checkSelection} />
+    answerFooter
   );
 
   return (
@@ -120,7 +142,8 @@ const QuizStep = ({step, caption, title, onContinue, children}) => {
       caption={caption}
       title={title}
       footer={footer}
-      scrollRef={scrollRef}>
+      scrollRef={scrollRef}
+      {...scrollProps}>
       {children}
       {isAnswered
         ? questions.map(renderQuestion)

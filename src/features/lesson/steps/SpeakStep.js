@@ -9,6 +9,7 @@ import ChatBubble from '../../../components/ChatBubble.js';
 import Footer from '../../../components/Footer.js';
 import MarkedText from '../../../components/MarkedText.js';
 import SpeechNotice from '../../../components/SpeechNotice.js';
+import {useSpeechInput} from '../../../components/useSpeechInput.js';
 import {checkSpeech} from '../../../domain/speechCheck.js';
 import {findMissedKeyWord} from '../../../domain/speechFeedback.js';
 import {formatPercent} from '../../../domain/text/formatText.js';
@@ -19,7 +20,6 @@ import ListeningFooter from './ListeningFooter.js';
 import {getSentenceVariant, getWordSegments} from './sentenceDisplay.js';
 import StepLayout from './StepLayout.js';
 import {useAutoPlay} from './useAutoPlay.js';
-import {useSpeechInput} from './useSpeechInput.js';
 import {useStepAttempts} from './useStepAttempts.js';
 
 const EMPTY_RESPONSE = {transcript: ''};

@@ -8,6 +8,7 @@ import AttemptFeedback from './AttemptFeedback.js';
 import CheckFooter from './CheckFooter.js';
 import StepLayout from './StepLayout.js';
 import {useAutoPlay} from './useAutoPlay.js';
+import {useScrollToEnd} from './useScrollToEnd.js';
 import {useStepAttempts} from './useStepAttempts.js';
 import WordCard from './WordCard.js';
 
@@ -15,7 +16,7 @@ const EMPTY_RESPONSE = {text: '', synonym: ''};
 
 function getFeedbackMessage(word, isWordRight, isSynonymRight) {
   if (isWordRight && isSynonymRight) {
-    return word.usageNote;
+    return `Tip: ${word.usageNote}`;
   }
   return [
     !isWordRight && `The spelling is “${word.text}”.`,
@@ -37,6 +38,7 @@ const WordIntroStep = ({step, onContinue}) => {
   } = useStepAttempts(step, EMPTY_RESPONSE);
   const [isCovered, setIsCovered] = useState(false);
   const synonymInputRef = useRef(null);
+  const scrollRef = useScrollToEnd(attempt);
   useAutoPlay(word.clip, isAnswered);
 
   const isWordRight = checkWord(word.text, response.text);
@@ -71,7 +73,8 @@ const WordIntroStep = ({step, onContinue}) => {
     <StepLayout
       caption={`New word ${wordNumber} of ${getLesson(step.lessonId).wordIds.length}`}
       title="Listen, then write it"
-      footer={footer}>
+      footer={footer}
+      scrollRef={scrollRef}>
       <WordCard
         word={word}
         isCovered={isCovered && !attempt}
