@@ -42,16 +42,16 @@ export class CallConversation {
    */
   async speakReply({signal, onSegment}) {
     const requestOptions = {sessionId: this.#sessionId, signal};
-    const sentences = splitSentences(this.#streamReplyText(requestOptions));
+    const getClip = this.#createClipCache(requestOptions);
+    const sentences = splitSentences(
+      this.#streamReplyText(requestOptions),
+      getClip,
+    );
     const deliveredSentences = [];
     let delivery = Promise.resolve();
     try {
       for await (const text of sentences) {
-        const synthesis = this.#speechModel.synthesizeSpeech(
-          {text, voice: this.#coachCase.voice},
-          requestOptions,
-        );
-        delivery = Promise.all([synthesis, delivery]).then(([clip]) => {
+        delivery = Promise.all([getClip(text), delivery]).then(([clip]) => {
           signal.throwIfAborted();
           deliveredSentences.push(text);
           onSegment(text, clip);
@@ -65,6 +65,23 @@ export class CallConversation {
         this.turns.push({role: 'ai', text: deliveredSentences.join(' ')});
       }
     }
+  }
+
+  // Lets synthesis start on a probable sentence, one token before it is confirmed.
+  #createClipCache(requestOptions) {
+    const clips = new Map();
+    return text => {
+      if (!clips.has(text)) {
+        const clip = this.#speechModel.synthesizeSpeech(
+          {text, voice: this.#coachCase.voice},
+          requestOptions,
+        );
+        // The clip of a sentence that turns out to continue is never awaited.
+        clip.catch(() => {});
+        clips.set(text, clip);
+      }
+      return clips.get(text);
+    };
   }
 
   #streamReplyText(requestOptions) {

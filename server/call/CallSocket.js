@@ -77,6 +77,17 @@ export class CallSocket {
     this.#socket.send(JSON.stringify({type, ...properties}));
   }
 
+  // Base64 needs no escaping, and JSON.stringify would spend milliseconds checking it.
+  sendSegment({text, mimeType, audio}) {
+    const header = JSON.stringify({type: 'replySegment', text, mimeType});
+    const message = Buffer.concat([
+      Buffer.from(`${header.slice(0, -1)},"audioBase64":"`),
+      Buffer.from(audio.toString('base64'), 'latin1'),
+      Buffer.from('"}'),
+    ]);
+    this.#socket.send(message, {binary: false});
+  }
+
   sendFailure(error) {
     const {code, message} = reportError(error, this.#log);
     this.send('error', {code, message});

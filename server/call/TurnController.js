@@ -179,11 +179,7 @@ export class TurnController {
   }
 
   #sendSegment(text, {mimeType, audio, durationMs}) {
-    this.#callSocket.send('replySegment', {
-      text,
-      mimeType,
-      audioBase64: audio.toString('base64'),
-    });
+    this.#callSocket.sendSegment({text, mimeType, audio});
     this.#silenceStartTime =
       Math.max(this.#silenceStartTime, this.#clock.getTime()) + durationMs;
     this.#listener.onAnswer();

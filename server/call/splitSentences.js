@@ -2,6 +2,7 @@
 const BOUNDARY_PATTERN = /[.!?…]+["'”’)]*\s|\n/g;
 const ABBREVIATION_PATTERN =
   /(?:\b(?:Mr|Mrs|Ms|Dr|Prof|St|vs|approx|e\.g|i\.e)|\b[A-Z]\.[A-Z])\.\s$/;
+const DIGIT_AND_POINT_PATTERN = /\d\.$/;
 const SPEAKABLE_PATTERN = /[\p{L}\p{N}]/u;
 
 function findSentenceEnd(text) {
@@ -18,8 +19,17 @@ function findSentenceEnd(text) {
   return null;
 }
 
-/** Yields each sentence of a text stream as soon as it is complete. */
-export async function* splitSentences(chunks) {
+function isProbableSentence(text) {
+  return (
+    !DIGIT_AND_POINT_PATTERN.test(text) && findSentenceEnd(`${text} `) !== null
+  );
+}
+
+/**
+ * Yields each sentence of a text stream as soon as it is complete. Only the next
+ * chunk confirms a sentence's end; `onProbableSentence` gets the text before that.
+ */
+export async function* splitSentences(chunks, onProbableSentence) {
   let pendingText = '';
   for await (const chunk of chunks) {
     pendingText += chunk;
@@ -28,6 +38,9 @@ export async function* splitSentences(chunks) {
       yield pendingText.slice(0, endIndex).trim();
       pendingText = pendingText.slice(endIndex);
       endIndex = findSentenceEnd(pendingText);
+    }
+    if (isProbableSentence(pendingText)) {
+      onProbableSentence?.(pendingText.trim());
     }
   }
   if (SPEAKABLE_PATTERN.test(pendingText)) {

@@ -7,6 +7,12 @@ const SPEECH_PATH = '/audio/speech';
 const WAV_MIME_TYPE = 'audio/wav';
 const DEFAULT_TIMEOUT_MS = 20_000;
 
+// For noise, transcribers return "[BLANK_AUDIO]", "[Music]" or bare punctuation.
+function removeAnnotations(text) {
+  const spokenText = text.replace(/\s*\[[^[\]]*\]/g, '');
+  return /[\p{L}\p{N}]/u.test(spokenText) ? spokenText : '';
+}
+
 /** Transcription and speech, over the OpenAI-compatible audio protocol. */
 export function createSpeechModel({
   transcriptionEndpoint,
@@ -35,7 +41,7 @@ export function createSpeechModel({
     if (typeof text !== 'string') {
       throw createModelError(TRANSCRIPTION_PATH, 'returned no text property');
     }
-    return text;
+    return removeAnnotations(text);
   }
 
   async function synthesizeSpeech({text, voice}, requestOptions) {

@@ -43,7 +43,9 @@ export async function* streamModelResponse(endpoint, request) {
     const response = await fetch(`${endpoint.baseUrl}${path}`, {
       ...createRequestInit(endpoint, request),
       method: 'POST',
+      // With these two, fetch does not copy the request body for a redirect.
       redirect: 'error',
+      window: null,
       signal: controller.signal,
     });
     if (!response.ok) {

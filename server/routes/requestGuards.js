@@ -30,6 +30,19 @@ export function createRequestGuards(
   app,
   {purchaseVerifier, clock, rateLimits},
 ) {
+  // The verifier returns one object for as long as it caches a proof.
+  const purchaseCycles = new WeakMap();
+
+  function getCurrentCycle(purchase) {
+    const currentTime = clock.getTime();
+    let cycle = purchaseCycles.get(purchase);
+    if (!cycle || currentTime >= cycle.end.getTime()) {
+      cycle = getBillingCycle(purchase, currentTime);
+      purchaseCycles.set(purchase, cycle);
+    }
+    return cycle;
+  }
+
   async function authenticateRequest(request) {
     const proof = parseAuthorization(request.headers.authorization);
     if (!proof) {
@@ -47,7 +60,7 @@ export function createRequestGuards(
     }
     request.subscriber = {
       key: purchase.subscriberKey,
-      cycle: getBillingCycle(purchase, clock.getTime()),
+      cycle: getCurrentCycle(purchase),
     };
   }
 

@@ -1,25 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createModelError} from '../../server/models/modelRequests.js';
 import {buildSilence, buildSpeech} from './support/audioBuilders.js';
 import {buildTurns, CALL_CASE_ID} from './support/CoachClient.js';
+import {failModelMethod} from './support/modelFailures.js';
 import {createFileDatabase, startInstance} from './support/testInstances.js';
-import {createDeferred, rejectOnAbort} from './support/waitUntil.js';
+import {createDeferred} from './support/waitUntil.js';
 
 const databaseUrl = await createFileDatabase();
-
-function getSegmentTexts(call) {
-  return call.getMessages('replySegment').map(segment => segment.text);
-}
-
-async function failRequest() {
-  throw createModelError('/mock', 'returned status 500');
-}
-
-/** Starts a resumed call, which has no opening segments. */
-function resumeCall(client, properties) {
-  return client.startCall({turns: buildTurns(0), ...properties});
-}
 
 test('a call sends the opening line, transcript, reply and result in order', async context => {
   const {client} = await startInstance(context, databaseUrl);
@@ -36,91 +23,6 @@ test('a call sends the opening line, transcript, reply and result in order', asy
   assert.equal(await call.closed, 1000);
 });
 
-test('a sentence is delivered while the model is still writing the next', async context => {
-  const {client, coachModel} = await startInstance(context, databaseUrl);
-  context.mock.method(coachModel, 'streamReply', async function* (_, {signal}) {
-    yield 'First one. Sec';
-    await rejectOnAbort(signal);
-  });
-  const call = await resumeCall(client);
-
-  call.sendTurn();
-
-  assert.equal((await call.receive('replySegment')).text, 'First one.');
-});
-
-test('segments keep their order when a later clip is ready first', async context => {
-  const {client, coachModel, speechModel} = await startInstance(
-    context,
-    databaseUrl,
-  );
-  const secondClipRequest = createDeferred();
-  context.mock.method(coachModel, 'streamReply', () => ['One. Two.']);
-  context.mock.method(speechModel, 'synthesizeSpeech', async ({text}) => {
-    await (text === 'One.'
-      ? secondClipRequest.promise
-      : setImmediate(secondClipRequest.resolve));
-    return {mimeType: 'audio/wav', audio: Buffer.alloc(0), durationMs: 0};
-  });
-  const call = await resumeCall(client);
-
-  await call.completeTurn();
-
-  assert.deepEqual(getSegmentTexts(call), ['One.', 'Two.']);
-});
-
-test('an interrupt aborts generation and keeps only the delivered sentences', async context => {
-  const {client, coachModel} = await startInstance(context, databaseUrl);
-  const replyMock = context.mock.method(
-    coachModel,
-    'streamReply',
-    async function* (_, {signal}) {
-      yield 'First one. Sec';
-      await rejectOnAbort(signal);
-    },
-  ).mock;
-  const evaluationMock = context.mock.method(
-    coachModel,
-    'evaluateConversation',
-  ).mock;
-  const call = await resumeCall(client);
-  call.sendTurn();
-  await call.receive('replySegment');
-
-  call.send('interruptReply');
-
-  await call.receive('replyComplete');
-  assert.ok(replyMock.calls[0].arguments[1].signal.aborted);
-  await call.hangUp();
-  assert.equal(
-    evaluationMock.calls[0].arguments[0].turns.at(-1).text,
-    'First one.',
-  );
-});
-
-test('an interrupt during transcription loses neither that turn nor the next', async context => {
-  const {client, speechModel} = await startInstance(context, databaseUrl);
-  const transcription = createDeferred();
-  context.mock.method(
-    speechModel,
-    'transcribeSpeech',
-    () => transcription.promise,
-    {times: 1},
-  );
-  const call = await resumeCall(client);
-  call.sendTurn();
-  call.send('interruptReply');
-  call.sendTurn();
-  await call.flush();
-
-  transcription.resolve('Wait a moment.');
-
-  await call.receive('replySegment');
-  const [first, second] = call.getMessages('userTranscript');
-  assert.equal(first.text, 'Wait a moment.');
-  assert.match(second.text, /discuss/);
-});
-
 test('audio that arrives during a reply is discarded', async context => {
   const {client, speechModel} = await startInstance(context, databaseUrl);
   const transcription = createDeferred();
@@ -129,7 +31,7 @@ test('audio that arrives during a reply is discarded', async context => {
     'transcribeSpeech',
     () => transcription.promise,
   );
-  const call = await resumeCall(client);
+  const call = await client.resumeCall();
   call.sendTurn();
   call.sendTurn();
   await call.flush();
@@ -200,7 +102,7 @@ test('a resumed call answers an unanswered learner turn', async context => {
 
   const call = await client.startCall({turns: buildTurns(1).slice(0, -1)});
 
-  assert.equal(getSegmentTexts(call)[0], 'I see.');
+  assert.equal(call.getSegmentTexts()[0], 'I see.');
 });
 
 test('a resumed call does not repeat the last AI turn', async context => {
@@ -208,7 +110,7 @@ test('a resumed call does not repeat the last AI turn', async context => {
 
   const call = await client.startCall({turns: buildTurns(1)});
 
-  assert.deepEqual(getSegmentTexts(call), []);
+  assert.deepEqual(call.getSegmentTexts(), []);
 });
 
 test('words spoken just before hanging up are scored', async context => {
@@ -244,7 +146,7 @@ for (const methodName of ['transcribeSpeech', 'synthesizeSpeech']) {
   test(`a failure of ${methodName} closes the call without a result`, async context => {
     const {client, speechModel} = await startInstance(context, databaseUrl);
     const call = await client.startCall();
-    context.mock.method(speechModel, methodName, failRequest);
+    failModelMethod(context, speechModel, methodName);
 
     call.sendTurn();
 
@@ -256,13 +158,16 @@ for (const methodName of ['transcribeSpeech', 'synthesizeSpeech']) {
 
 test('a call whose evaluation failed is scored by a final request at no cost', async context => {
   const {client, coachModel} = await startInstance(context, databaseUrl);
-  context.mock.method(coachModel, 'evaluateConversation', failRequest, {
-    times: 1,
-  });
+  const evaluationMock = failModelMethod(
+    context,
+    coachModel,
+    'evaluateConversation',
+  );
   const call = await client.startCall();
   await call.completeTurn();
   call.send('endSession');
   assert.equal((await call.receive('error')).code, 'evaluation_failed');
+  evaluationMock.restore();
 
   const {body} = await client.endChat({caseId: CALL_CASE_ID});
 

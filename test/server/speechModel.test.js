@@ -36,6 +36,24 @@ test('transcription uploads a multipart WAV at the rate it was recorded', async 
   assert.ok(wav.subarray(44).equals(UTTERANCE.pcm));
 });
 
+for (const [text, expectedText] of [
+  [' [BLANK_AUDIO]', ''],
+  ['...', ''],
+  ['Yes [coughs] I agree.', 'Yes I agree.'],
+]) {
+  test(`the transcript "${text}" becomes "${expectedText}"`, async context => {
+    const {speechModel} = await startMockProvider(
+      context,
+      (request, response) => sendJson(response, 200, {text}),
+    );
+
+    assert.equal(
+      await speechModel.transcribeSpeech(UTTERANCE, OPTIONS),
+      expectedText,
+    );
+  });
+}
+
 test("speech requests WAV in the character's configured voice", async context => {
   const {speechModel, requests} = await startMockProvider(context);
 

@@ -82,6 +82,10 @@ export class CallClient {
     return this.messages.filter(message => message.type === type);
   }
 
+  getSegmentTexts() {
+    return this.getMessages('replySegment').map(segment => segment.text);
+  }
+
   /** Removes and returns the oldest unread message of `type`, waiting for one if needed. */
   async receive(type) {
     const findIndex = () =>

@@ -122,6 +122,11 @@ export class CoachClient {
     return CallClient.connect(this.url, body.socketPath, socketOptions);
   }
 
+  /** Starts a call that has no opening segments. */
+  resumeCall() {
+    return this.startCall({turns: buildTurns(0)});
+  }
+
   /** Resolves when the character has answered and the meter runs. */
   async startCall({caseId, socketOptions, ...properties} = {}) {
     const call = await this.connectCall({caseId, socketOptions});
