@@ -1,5 +1,6 @@
 import {findKeywords} from './keywordMatch.js';
-import {hasGreeting, hasSignOff} from './text/emailConventions.js';
+import {hasGreeting} from './text/emailGreeting.js';
+import {hasSignOff} from './text/emailSignOff.js';
 import {tokenizeWords} from './text/tokenizeWords.js';
 
 const REQUIRED_LESSON_WORD_COUNT = 2;

@@ -4,7 +4,7 @@ import {buildLattice} from './speech/buildLattice.js';
 const MIN_PASSING_ACCURACY = 0.8;
 // No spelling takes this many words for each character of the target, so a longer
 // transcript scores 0 whatever its remaining words are.
-const MAX_SPOKEN_WORDS_PER_CHARACTER = 4;
+const MAX_SPOKEN_WORDS_PER_CHARACTER = 3;
 
 const splitWords = text => text.match(/\S+/g) ?? [];
 

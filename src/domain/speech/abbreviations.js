@@ -4,7 +4,7 @@ import {parseWordTable} from '../text/wordLists.js';
 export const ABBREVIATIONS = parseWordTable(`
   &:and,n +:plus,and @:at =:equals,equal,is_equal_to %:percent °:degree,degrees
   ×:times,by,x #:number,hash,hashtag,pound,sharp ¢:cent,cents -:minus,negative
-  /:slash,forward_slash,per,or,and,over,out_of,a,an,by
+  /:slash,forward_slash,per,or,and,a,an
   mr:mister mrs:missus,misses ms:miz,miss dr:doctor,drive prof:professor
   jr:junior sr:senior st:street,saint ave:avenue rd:road blvd:boulevard mt:mount
   ok:okay okayed:ok_d vs:versus v:versus etc:et_cetera eg:for_example ie:that_is
@@ -12,7 +12,7 @@ export const ABBREVIATIONS = parseWordTable(`
   corp:corporation co:company govt:government qty:quantity asap:as_soon_as_possible
   pls:please thx:thanks pct:percent avg:average mgr:manager sq:square
   alright:all_right til:till,until till:until thru:through tho:though
-  cuz:because em:them dunno:do_not_know
+  forth:fourth cuz:because em:them dunno:do_not_know
   jan:january feb:february mar:march apr:april jun:june jul:july aug:august
   sep:september sept:september oct:october nov:november dec:december
   mon:monday tue:tuesday tues:tuesday wed:wednesday thu:thursday thur:thursday
@@ -24,7 +24,7 @@ export const ABBREVIATIONS = parseWordTable(`
 
 /** These apply only before a numeral: "No. 5", "v2". */
 export const NUMERAL_PREFIXES = parseWordTable(`
-  no:number v:version q:quarter p:page pp:pages ext:extension fig:figure
+  no:number v:version,versus q:quarter p:page pp:pages ext:extension fig:figure
   vol:volume ch:chapter apt:apartment rm:room fy:fiscal_year
 `);
 

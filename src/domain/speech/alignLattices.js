@@ -1,64 +1,9 @@
-const isWordBoundary = node => node.wordIndex !== undefined;
+import {findMatchEnds, isWordBoundary} from './findMatchEnds.js';
 
-/** Returns the nodes that a path from node reaches by spelling letters. */
-function followLetters(node, letters) {
-  return node.edges
-    .filter(edge => letters.startsWith(edge.key))
-    .flatMap(edge =>
-      edge.key === letters
-        ? [edge.node]
-        : followLetters(edge.node, letters.slice(edge.key.length)),
-    );
-}
+// Exceeds any word count, so that matched words only break ties between paths.
+const EDIT_COST = 2 ** 16;
 
-/** Returns the node pairs after two edges that are equal or start the same compound. */
-function followEdges(targetEdge, spokenEdge) {
-  if (targetEdge.key === spokenEdge.key) {
-    return [[targetEdge.node, spokenEdge.node]];
-  }
-  if (targetEdge.key.startsWith(spokenEdge.key)) {
-    const letters = targetEdge.key.slice(spokenEdge.key.length);
-    return followLetters(spokenEdge.node, letters).map(node => [
-      targetEdge.node,
-      node,
-    ]);
-  }
-  if (spokenEdge.key.startsWith(targetEdge.key)) {
-    const letters = spokenEdge.key.slice(targetEdge.key.length);
-    return followLetters(targetEdge.node, letters).map(node => [
-      node,
-      spokenEdge.node,
-    ]);
-  }
-  return [];
-}
-
-/** Returns the nearest pairs of word boundaries that the same speech leads to. */
-function findMatchEnds(targetStartNode, spokenStartNode) {
-  const nodePairs = [[targetStartNode, spokenStartNode]];
-  const matchEnds = [];
-  const addPair = pair => {
-    const pairs = pair.every(isWordBoundary) ? matchEnds : nodePairs;
-    if (!pairs.some(other => other[0] === pair[0] && other[1] === pair[1])) {
-      pairs.push(pair);
-    }
-  };
-  // nodePairs is a queue: it grows during the loop.
-  for (const [targetNode, spokenNode] of nodePairs) {
-    for (const targetEdge of targetNode.edges) {
-      for (const spokenEdge of spokenNode.edges) {
-        if (targetEdge.key[0] === spokenEdge.key[0]) {
-          followEdges(targetEdge, spokenEdge).forEach(addPair);
-        }
-      }
-    }
-  }
-  return matchEnds;
-}
-
-// An opaque key only equals itself, and a word may be the start of a compound.
-const getSearchKeys = node =>
-  node.edges.map(({key}) => (key[0] === '<' ? key : key[0]));
+const getSearchKeys = node => node.edges.map(edge => edge.searchKey);
 
 function indexBySearchKey(nodes) {
   const nodesByKey = new Map();
@@ -76,75 +21,41 @@ function indexBySearchKey(nodes) {
  */
 export function alignLattices(targetNodes, spokenNodes) {
   const spokenNodesByKey = indexBySearchKey(spokenNodes);
-  // Each cell holds the best path to it: {distance, matchCount, lastMatch}.
-  const rows = targetNodes.map(() => Array(spokenNodes.length));
-  const updateCell = (
-    targetIndex,
-    spokenIndex,
-    distance,
-    matchCount,
-    lastMatch,
-  ) => {
-    const cell = rows[targetIndex][spokenIndex];
+  // For each pair of word boundaries: the cost of the best path to it (its edits
+  // × EDIT_COST − its matched words) and that path's linked list of matches.
+  const costs = targetNodes.map(() => Array(spokenNodes.length).fill(Infinity));
+  const lastMatches = targetNodes.map(() => Array(spokenNodes.length));
+  const updateCell = (row, column, cost, lastMatch) => {
     if (
-      !cell ||
-      distance < cell.distance ||
-      (distance === cell.distance && matchCount > cell.matchCount)
+      row < costs.length &&
+      column < spokenNodes.length &&
+      cost < costs[row][column]
     ) {
-      rows[targetIndex][spokenIndex] = {distance, matchCount, lastMatch};
+      costs[row][column] = cost;
+      lastMatches[row][column] = lastMatch;
     }
   };
-  updateCell(0, 0, 0, 0, undefined);
+  updateCell(0, 0, 0, undefined);
 
-  targetNodes.forEach((targetNode, targetIndex) => {
+  targetNodes.forEach((targetNode, row) => {
     const candidates = new Set(
       getSearchKeys(targetNode).flatMap(key => [
         ...(spokenNodesByKey.get(key) ?? []),
       ]),
     );
-    const hasTargetWord = targetIndex + 1 < targetNodes.length;
-    spokenNodes.forEach((spokenNode, spokenIndex) => {
-      const {distance, matchCount, lastMatch} = rows[targetIndex][spokenIndex];
-      const hasSpokenWord = spokenIndex + 1 < spokenNodes.length;
-      if (hasSpokenWord) {
-        updateCell(
-          targetIndex,
-          spokenIndex + 1,
-          distance + 1,
-          matchCount,
-          lastMatch,
-        );
-      }
-      if (hasTargetWord) {
-        updateCell(
-          targetIndex + 1,
-          spokenIndex,
-          distance + 1,
-          matchCount,
-          lastMatch,
-        );
-      }
-      if (hasTargetWord && hasSpokenWord) {
-        updateCell(
-          targetIndex + 1,
-          spokenIndex + 1,
-          distance + 1,
-          matchCount,
-          lastMatch,
-        );
-      }
-      if (targetNode.hasNumeral) {
+    for (let column = 0; column < spokenNodes.length; column++) {
+      const spokenNode = spokenNodes[column];
+      const cost = costs[row][column];
+      const lastMatch = lastMatches[row][column];
+      updateCell(row, column + 1, cost + EDIT_COST, lastMatch);
+      updateCell(row + 1, column, cost + EDIT_COST, lastMatch);
+      updateCell(row + 1, column + 1, cost + EDIT_COST, lastMatch);
+      if (targetNode.hasNumeral && spokenNode.numberEndNodes.length > 0) {
         // A wrong number is one error, also when it is spelled as several words.
         for (const {wordIndex} of spokenNode.numberEndNodes.filter(
           isWordBoundary,
         )) {
-          updateCell(
-            targetIndex + 1,
-            wordIndex,
-            distance + 1,
-            matchCount,
-            lastMatch,
-          );
+          updateCell(row + 1, wordIndex, cost + EDIT_COST, lastMatch);
         }
       }
       if (candidates.has(spokenNode)) {
@@ -152,20 +63,20 @@ export function alignLattices(targetNodes, spokenNodes) {
           targetNode,
           spokenNode,
         )) {
-          const nodes = targetNodes.slice(targetIndex, targetEnd.wordIndex);
+          const nodes = targetNodes.slice(row, targetEnd.wordIndex);
           updateCell(
             targetEnd.wordIndex,
             spokenEnd.wordIndex,
-            distance,
-            matchCount + nodes.length,
+            cost - nodes.length,
             {nodes, previous: lastMatch},
           );
         }
       }
-    });
+    }
   });
 
-  const {distance, lastMatch} = rows.at(-1).at(-1);
+  const distance = Math.ceil(costs.at(-1).at(-1) / EDIT_COST);
+  const lastMatch = lastMatches.at(-1).at(-1);
   const matchedNodes = [];
   for (let match = lastMatch; match; match = match.previous) {
     matchedNodes.push(...match.nodes);

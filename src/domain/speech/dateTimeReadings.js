@@ -1,13 +1,10 @@
 import {parseWordList} from '../text/wordLists.js';
 import {getAmountReadings} from './numberReadings.js';
 import {isNumeral} from './numberWords.js';
-import {
-  hasText,
-  parseOrdinals,
-  parseSimpleNumber,
-  skipOptional,
-} from './parseNumbers.js';
+import {parseSimpleNumber} from './parseNumberParts.js';
+import {parseOrdinals} from './parseOrdinals.js';
 import {createKey, createReading} from './readings.js';
+import {hasText, skipOptional} from './tokens.js';
 
 const MONTHS = parseWordList(`
   january february march april may june july august september october november december

@@ -1,7 +1,8 @@
 import {parseWordList} from '../text/wordLists.js';
 import {isNumeral} from './numberWords.js';
-import {hasText, parseDigitGroup} from './parseNumbers.js';
+import {parseDigitGroup} from './parseNumberParts.js';
 import {createKey, createReading} from './readings.js';
+import {hasText} from './tokens.js';
 
 const MIN_CODE_LENGTH = 5;
 const MIN_PHONE_NUMBER_LENGTH = 7;

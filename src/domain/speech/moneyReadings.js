@@ -5,13 +5,10 @@ import {
   getPairReadings,
 } from './numberReadings.js';
 import {isNumber} from './numberWords.js';
-import {
-  hasText,
-  parseCardinals,
-  parseSimpleNumber,
-  skipOptional,
-} from './parseNumbers.js';
+import {parseCardinals} from './parseCardinals.js';
+import {parseSimpleNumber} from './parseNumberParts.js';
 import {createKey, createPhraseReadings, createReading} from './readings.js';
+import {hasText, skipOptional} from './tokens.js';
 
 const CURRENCIES = [
   ['$ usd', 'dollar dollars buck bucks us_dollar us_dollars', 'cent cents ¢ c'],
@@ -36,6 +33,10 @@ const CURRENCIES_BY_NAME = indexCurrencies('names');
 
 export function isCurrencySymbol(token) {
   return CURRENCIES_BY_SYMBOL.has(token?.text);
+}
+
+export function isCurrencyName(token) {
+  return CURRENCIES_BY_NAME.has(token?.text);
 }
 
 const createMoneyReading = (endIndex, currency, value) =>
@@ -98,12 +99,38 @@ function getRangeReadings(tokens, lowerBound, currency) {
   );
 }
 
+/** Reads the numeral of "$149.99" as "one forty-nine ninety-nine". */
+function getLongPriceReadings(tokens, index) {
+  const [, whole, cents] =
+    tokens[index]?.text.replaceAll(',', '').match(/^(\d{3,})\.(?!00)(\d\d)$/) ??
+    [];
+  if (!whole) {
+    return [];
+  }
+  const centsKey = createKey(cents[0] === '0' ? 'digits' : 'number', cents);
+  return ['number', 'digits'].map(kind =>
+    createReading(index + 1, createKey(kind, whole), centsKey),
+  );
+}
+
+/** Reads the numeral of "$1,299" as "twelve ninety-nine". */
+function getFourDigitPriceReadings(tokens, index) {
+  const text = tokens[index]?.text ?? '';
+  return /^\d,\d{3}$/.test(text)
+    ? [createReading(index + 1, createKey('digits', text.replace(',', '')))]
+    : [];
+}
+
 function getSymbolFirstReadings(tokens, index, currency) {
-  const amounts = getAmountReadings(tokens, index + 1);
+  const amounts = [
+    ...getAmountReadings(tokens, index + 1),
+    ...getFourDigitPriceReadings(tokens, index + 1),
+  ];
   return [
     ...createPhraseReadings(index + 1, currency.names),
     ...appendCurrencyNames(amounts, currency),
     ...getPairReadings(tokens, index + 1),
+    ...getLongPriceReadings(tokens, index + 1),
     ...amounts.flatMap(amount => getRangeReadings(tokens, amount, currency)),
     ...parseCardinals(tokens, index + 1).flatMap(amount =>
       getTotalReadings(tokens, amount, currency),
@@ -134,7 +161,7 @@ export function getMoneyReadings(tokens, index) {
       CURRENCIES_BY_SYMBOL.get(token.text),
     );
   }
-  if (hasText(token, 'a') && CURRENCIES_BY_NAME.has(tokens[index + 1]?.text)) {
+  if (hasText(token, 'a') && isCurrencyName(tokens[index + 1])) {
     return [
       createReading(index + 1, createKey('number', 1)),
       ...getAmountFirstReadings(tokens, {value: 1, endIndex: index + 1}),

@@ -41,6 +41,14 @@ export const ORDINAL_VALUES = new Map([
 const isNumberWord = text =>
   CARDINAL_VALUES.has(text) || SCALE_VALUES.has(text);
 
+const SCALE_SPELLINGS = new Set(
+  SCALES.flatMap(({word, abbreviations}) => [word, ...abbreviations]),
+);
+
+export function isScale(token) {
+  return SCALE_SPELLINGS.has(token?.text);
+}
+
 export function isNumeral(token) {
   return token !== undefined && token.text[0] >= '0' && token.text[0] <= '9';
 }
@@ -49,9 +57,15 @@ export function isNumber(token) {
   return isNumeral(token) || isNumberWord(token?.text);
 }
 
+const SUFFIXED_NUMBER_WORDS = new Map(
+  [...CARDINAL_VALUES.keys(), ...SCALE_VALUES.keys()].flatMap(word => [
+    [`${word}s`.replace('tys', 'ties'), [word, 's']],
+    [`${word}fold`, [word, 'fold']],
+    [`${word}ish`, [word, 'ish']],
+  ]),
+);
+
 /** Splits a number word as its numeral is split: "nineties" → ninety, s, like "90s". */
 export function splitNumberSuffix(text) {
-  const [, stem = '', suffix] =
-    text.replace(/ties$/, 'tys').match(/^([a-z]+?)('?s|fold|ish)$/) ?? [];
-  return isNumberWord(stem) && suffix !== "'s" ? [stem, suffix] : [text];
+  return SUFFIXED_NUMBER_WORDS.get(text) ?? [text];
 }

@@ -6,10 +6,10 @@ import {isNumber, isNumeral} from './numberWords.js';
 /** Returns the words that may be said for the punctuation before tokens[index]. */
 export function getSeparatorWords(tokens, index) {
   const token = tokens[index];
-  const separator = token.separator.replace(/[ .,]*-[ -]*/, '-');
-  if (index === 0) {
+  if (index === 0 || token.separator === ' ') {
     return [];
   }
+  const separator = token.separator.replace(/[ .,]*-[ -]*/, '-');
   if (separator === '-') {
     const isRange =
       isNumeral(token) ||
@@ -21,6 +21,9 @@ export function getSeparatorWords(tokens, index) {
   }
   if (separator === ':' && isNumeral(token)) {
     return ['to', 'on', 'by'];
+  }
+  if (separator === ' ~') {
+    return ['about', 'around', 'approximately'];
   }
   if (separator === '.') {
     return ['dot', 'point'];
@@ -49,6 +52,10 @@ export function isSilentSymbol(tokens, index) {
     return (
       isNumber(tokens[rangeEndIndex]) && tokens[rangeEndIndex + 1]?.text === '%'
     );
+  }
+  // "US$40" is "forty dollars".
+  if (text === 'us') {
+    return nextToken?.text === '$' && nextToken.separator === '';
   }
   return text === '#' && nextToken !== undefined;
 }

@@ -5,15 +5,16 @@
 
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
+// Rounding removes the error of products such as 1.1 × 1,000.
+function roundValue(value) {
+  return typeof value === 'number' && !Number.isInteger(value)
+    ? Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))
+    : value;
+}
+
 /** createKey('date', 3, 15) → "<date 3 15>". */
 export function createKey(kind, ...values) {
-  // Rounding removes the error of products such as 1.1 × 1,000.
-  const parts = values.map(value =>
-    typeof value === 'number'
-      ? Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))
-      : value,
-  );
-  return `<${kind} ${parts.join(' ')}>`;
+  return `<${kind} ${values.map(roundValue).join(' ')}>`;
 }
 
 export function createReading(endIndex, ...keys) {

@@ -1,8 +1,9 @@
 import {normalizeSearchText} from '../text/normalizeText.js';
 import {splitNumberSuffix} from './numberWords.js';
 
-// A longer word is compared whole, so that its length costs no time.
+// A word past either limit is one opaque token, which bounds the parsing time.
 const MAX_PARSED_WORD_LENGTH = 80;
+const MAX_TOKENS_PER_WORD = 12;
 
 const LETTER = '[a-z\\u00DF-\\u00F6\\u00F8-\\u1FFF\\u3040-\\uD7FF]';
 const SYMBOL = '[$€£¥₹¢%&+@#=°×]';
@@ -20,9 +21,13 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 const SPOKEN_CHARACTER_PATTERN = new RegExp(`\\d|${LETTER}|${SYMBOL}`);
+const PLAIN_WORD_PATTERN = /^[a-zA-Z]+$/;
 const DOTTED_NUMBER_PATTERN = /^\d+\.\d+\./;
 
 function normalizeWord(word) {
+  if (PLAIN_WORD_PATTERN.test(word)) {
+    return word.toLowerCase();
+  }
   // The space keeps "1½" from becoming "11/2".
   return normalizeSearchText(word.replace(/[¼-¾⅐-⅞]/g, ' $&'))
     .replace(/⁄/g, '/')
@@ -31,12 +36,10 @@ function normalizeWord(word) {
 
 function splitToken(text, separator) {
   if (DOTTED_NUMBER_PATTERN.test(text)) {
-    return text
-      .split('.')
-      .map((part, index) => ({
-        text: part,
-        separator: index === 0 ? separator : '.',
-      }));
+    return text.split('.').map((part, index) => ({
+      text: part,
+      separator: index === 0 ? separator : '.',
+    }));
   }
   return splitNumberSuffix(text).map((part, index) => ({
     text: part,
@@ -45,12 +48,16 @@ function splitToken(text, separator) {
 }
 
 function tokenizeWord(word) {
-  if (word.length > MAX_PARSED_WORD_LENGTH) {
-    return [{text: `<${word.replace(/[^\w]/g, '')}>`, separator: ' '}];
+  const matches =
+    word.length > MAX_PARSED_WORD_LENGTH
+      ? []
+      : [...word.matchAll(TOKEN_PATTERN)];
+  if (matches.length === 0 || matches.length > MAX_TOKENS_PER_WORD) {
+    return [{text: `<${word.replace(/\W/g, '')}>`, separator: ' '}];
   }
   const tokens = [];
   let offset = 0;
-  for (const match of word.matchAll(TOKEN_PATTERN)) {
+  for (const match of matches) {
     const separator = word.slice(offset, match.index);
     if (
       offset === 0 &&

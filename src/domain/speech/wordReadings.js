@@ -8,8 +8,8 @@ import {
   getHomophoneGroups,
 } from './homophones.js';
 import {isNumber, isNumeral} from './numberWords.js';
-import {hasText} from './parseNumbers.js';
 import {createKey, createPhraseReadings, createReading} from './readings.js';
+import {hasText} from './tokens.js';
 
 const MAX_ACRONYM_LENGTH = 6;
 
@@ -22,24 +22,20 @@ const NON_COMPOUNDS = new Set(
 );
 
 function getSpellings(text) {
-  const letters = text.replace(/'/g, '');
-  if (!text.endsWith("'s")) {
-    return [letters, toAmericanSpelling(letters)];
-  }
+  const letters = text.replaceAll("'", '');
   // A possessive sounds like the plural: "company's", "companies".
-  const owner = toAmericanSpelling(letters.slice(0, -1));
-  return [
-    letters,
-    `${owner}s`
-      .replace(/([^aeiou])ys$/, '$1ies')
-      .replace(/([sxz]|[cs]h)s$/, '$1es'),
-  ];
+  const otherSpelling = text.endsWith("'s")
+    ? `${toAmericanSpelling(letters.slice(0, -1))}s`
+        .replace(/([^aeiou])ys$/, '$1ies')
+        .replace(/([sxz]|[cs]h)s$/, '$1es')
+    : toAmericanSpelling(letters);
+  return otherSpelling === letters ? [letters] : [letters, otherSpelling];
 }
 
 function getSpellingReadings(tokens, index) {
   const {text} = tokens[index];
   const isOpaque = isNumeral(tokens[index]) || NON_COMPOUNDS.has(text);
-  return [...new Set(getSpellings(text))]
+  return getSpellings(text)
     .flatMap(spelling => [
       isOpaque ? createKey('literal', spelling) : spelling,
       ...getHomophoneGroups(spelling).map(group => createKey('sound', group)),
@@ -47,39 +43,57 @@ function getSpellingReadings(tokens, index) {
     .map(key => createReading(index + 1, key));
 }
 
-function getAbbreviationReadings(tokens, index) {
+function getExpansions(tokens, index) {
   const {text} = tokens[index];
+  const previousToken = tokens[index - 1];
   const nextToken = tokens[index + 1];
-  const isAfterAmount =
-    isNumber(tokens[index - 1]) || hasText(tokens[index - 1], '/', '°', 'sq');
-  const units = (isAfterAmount && UNITS.get(text)) || [];
-  return [
-    ...createPhraseReadings(index + 1, [
-      ...(ABBREVIATIONS.get(text) ?? []),
-      ...((isNumeral(nextToken) && NUMERAL_PREFIXES.get(text)) || []),
-      ...units.flatMap(unit => [unit, `${unit}s`]),
-      ...(text === 'negative' && isNumber(nextToken) ? ['minus'] : []),
-      ...(text === 'of' &&
-      hasText(tokens[index - 1], 'could', 'should', 'would')
-        ? ['have']
-        : []),
-    ]),
-    // "e.g.", "i.e."
-    ...(nextToken?.separator === '.'
-      ? createPhraseReadings(
-          index + 2,
-          ABBREVIATIONS.get(text + nextToken.text),
-        )
-      : []),
-  ];
+  if (text === '/' && isNumeral(previousToken) && isNumeral(nextToken)) {
+    return ['slash', 'over', 'out_of'];
+  }
+  if (text === 'negative' && isNumber(nextToken)) {
+    return ['minus'];
+  }
+  if (text === 'of' && hasText(previousToken, 'could', 'should', 'would')) {
+    return ['have'];
+  }
+  if (
+    UNITS.has(text) &&
+    (isNumber(previousToken) || hasText(previousToken, '/', '°', 'sq'))
+  ) {
+    return UNITS.get(text)
+      .flatMap(unit => [unit, `${unit}s`])
+      .concat(ABBREVIATIONS.get(text) ?? []);
+  }
+  return (
+    (isNumeral(nextToken) && NUMERAL_PREFIXES.get(text)) ||
+    ABBREVIATIONS.get(text)
+  );
 }
 
-/** Reads "to" as 2, except beside a number: "two to five" is not 225. */
+function getAbbreviationReadings(tokens, index) {
+  const readings = createPhraseReadings(
+    index + 1,
+    getExpansions(tokens, index),
+  );
+  if (UNITS.has(tokens[index].text) && hasText(tokens[index + 1], '2')) {
+    // "m²" normalises to "m2".
+    return readings.concat(
+      readings.map(({keys}) => createReading(index + 2, 'square', ...keys)),
+    );
+  }
+  if (tokens[index + 1]?.separator !== '.') {
+    return readings;
+  }
+  // "e.g.", "i.e."
+  const letters = tokens[index].text + tokens[index + 1].text;
+  return readings.concat(
+    createPhraseReadings(index + 2, ABBREVIATIONS.get(letters)),
+  );
+}
+
 function getNumberHomophoneReadings(tokens, index) {
   const value = NUMBER_HOMOPHONES.get(tokens[index].text);
-  return value && !isNumber(tokens[index - 1]) && !isNumber(tokens[index + 1])
-    ? [createReading(index + 1, createKey('number', value))]
-    : [];
+  return value ? [createReading(index + 1, createKey('number', value))] : [];
 }
 
 function getLetter(token) {

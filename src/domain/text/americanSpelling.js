@@ -76,7 +76,8 @@ const AMERICAN_SPELLINGS = parseWordTable(`
   archaeology:archeology yoghurt:yogurt doughnut:donut omelette:omelet
   despatch:dispatch despatched:dispatched disc:disk dependant:dependent
   queueing:queuing routeing:routing woollen:woolen chilli:chili whisky:whiskey
-  axe:ax annexe:annex mum:mom maths:math towards:toward afterwards:afterward
+  anaesthetic:anesthetic haemorrhage:hemorrhage sceptically:skeptically
+  okay:ok axe:ax annexe:annex mum:mom maths:math towards:toward afterwards:afterward
 `);
 
 /** Returns the American spelling of a lowercase word, or the word unchanged. */

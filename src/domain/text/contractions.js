@@ -40,9 +40,13 @@ const CONTRACTIONS_BY_LETTERS = new Map(
   `).map(contraction => [contraction.replace("'", ''), contraction]),
 );
 
+const QUESTION_WORDS = parseWordList('what who where when why how');
+
 // These words have no possessive in 's.
 const VERB_S_HOSTS = new Set(
-  parseWordList('he she it that there here what who where when why how'),
+  parseWordList(
+    'he she it that there here what who where when why how everything nothing something',
+  ),
 );
 
 // A possessive is not followed by these words, so 's before them is a verb.
@@ -53,7 +57,9 @@ const PREDICATE_WORDS = new Set(
     from for with by to like here there now away back been got gone done had made
     sent taken given left paid said told seen come become risen fallen grown
     written broken ready due fine okay ok busy late right wrong sure able sick
-    available important possible true good great
+    available important possible true good great happy sorry free open full easy hard
+    better worse higher lower cheap expensive quite pretty currently probably
+    definitely actually usually finally often nearly
   `),
 );
 
@@ -93,7 +99,11 @@ export function getLongForms(token, nextToken) {
   if (suffix === "'s" && !VERB_S_HOSTS.has(host) && !isPredicate(nextToken)) {
     return [];
   }
-  return (LONG_FORMS_BY_SUFFIX.get(suffix) ?? []).flatMap(verb => [
+  const verbs = [
+    ...(LONG_FORMS_BY_SUFFIX.get(suffix) ?? []),
+    ...(suffix === "'d" && QUESTION_WORDS.includes(host) ? ['did'] : []),
+  ];
+  return verbs.flatMap(verb => [
     [host, verb],
     ...getLongForms(host).map(hostWords => [...hostWords, verb]),
   ]);

@@ -29,7 +29,8 @@ export function parseWords(text) {
           },
         );
       } else {
-        const reading = token.endsWith("'s") ? token.slice(0, -2) : token;
+        // Drops a possessive ending and the commas of "12,000".
+        const reading = token.replace(/'s$|,/g, '');
         words.push({readings: [reading], startOffset, endOffset});
       }
     },
