@@ -1,2 +1,2 @@
-export const ProgressScreen = () => null;
-export const Celebrations = () => null;
+export {default as Celebrations} from './Celebrations.js';
+export {default as ProgressScreen} from './ProgressScreen.js';

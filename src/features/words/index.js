@@ -1,2 +1,2 @@
-export const WordsScreen = () => null;
-export const PracticeScreen = () => null;
+export {default as PracticeScreen} from './PracticeScreen.js';
+export {default as WordsScreen} from './WordsScreen.js';

@@ -1,6 +1,16 @@
 import {z} from 'zod';
 import {countSchema, dateTimeSchema} from './commonSchemas.js';
 
+/** The FSRS memory state of a word; dates are local. */
+const reviewCardSchema = z.object({
+  dueDate: z.iso.date(),
+  lastReviewDate: z.iso.date(),
+  stability: z.number().positive(),
+  difficulty: z.number().min(1).max(10),
+  reviewCount: countSchema,
+  lapseCount: countSchema,
+});
+
 /** One lesson's UnlockedWord records by word id. */
 export const lessonWordsSchema = z.record(
   z.string(),
@@ -8,6 +18,9 @@ export const lessonWordsSchema = z.record(
     wordId: z.string(),
     unlockedAt: dateTimeSchema,
     plays: countSchema,
+    // True from a mistake in a lesson until the next review.
     isMissed: z.boolean(),
+    // Null until the first review.
+    card: reviewCardSchema.nullable(),
   }),
 );

@@ -1,0 +1,79 @@
+import dayjs from 'dayjs';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import SpellCheck from 'lucide-react-native/icons/spell-check';
+import {useMemo} from 'react';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import IconTile from '../../components/IconTile.js';
+import Row from '../../components/Row.js';
+import {getWeeklyLegibility} from '../../domain/progress/weeklyLegibility.js';
+import {formatPercent} from '../../domain/text/formatText.js';
+import {useServices} from '../../services/ServicesContext.js';
+import {useAppStore} from '../../store/StoreContext.js';
+import {MAX_CONTENT_WIDTH, SCREEN_MARGIN, spacing} from '../../theme/index.js';
+import WeeklyBars from './WeeklyBars.js';
+
+const MIN_WEEK_WIDTH = 48;
+const HORIZONTAL_PADDING = 2 * (SCREEN_MARGIN + spacing.xl);
+
+const DETAILS_BY_METHOD = {
+  pencil: {
+    icon: PencilLine,
+    title: 'Handwriting',
+    subtitle: 'How easy it is to read, by week',
+    emptyMessage: 'Write a word by hand in a lesson to start this chart.',
+  },
+  typed: {
+    icon: SpellCheck,
+    title: 'Spelling accuracy',
+    subtitle: 'The words you type, by week',
+    emptyMessage: 'Write a word in a lesson to start this chart.',
+  },
+};
+
+function describeWeek({startDate, legibility}) {
+  return `Week of ${dayjs(startDate).format('MMMM D')}: ${formatPercent(legibility)}.`;
+}
+
+const LegibilityCard = () => {
+  const {device} = useServices();
+  const {width} = useWindowDimensions();
+  const handwritingByMonth = useAppStore(state => state.handwritingByMonth);
+  const isHandwritingOn = useAppStore(state => state.settings.handwritingOn);
+  const weekCount = Math.floor(
+    (Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING) / MIN_WEEK_WIDTH,
+  );
+  const {method, weeks} = useMemo(
+    () => getWeeklyLegibility(handwritingByMonth, weekCount),
+    [handwritingByMonth, weekCount],
+  );
+  const isEmpty = weeks.length === 0;
+  const expectsPencil = isEmpty && device.isTablet && isHandwritingOn;
+  const {icon, title, subtitle, emptyMessage} =
+    DETAILS_BY_METHOD[expectsPencil ? 'pencil' : method];
+  const description = isEmpty
+    ? emptyMessage
+    : weeks.map(describeWeek).join(' ');
+
+  return (
+    <Card accessible role="img" aria-label={`${title}. ${description}`}>
+      <Row>
+        <IconTile icon={icon} color="violet" size={44} />
+        <View style={styles.texts}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="caption">
+            {isEmpty ? emptyMessage : subtitle}
+          </AppText>
+        </View>
+      </Row>
+      {!isEmpty && <WeeklyBars weeks={weeks} columnCount={weekCount} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  texts: {flex: 1},
+});
+
+export default LegibilityCard;

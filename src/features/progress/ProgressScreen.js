@@ -1,0 +1,62 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import Flame from 'lucide-react-native/icons/flame';
+import AppText from '../../components/AppText.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import StatTile from '../../components/StatTile.js';
+import {getLesson} from '../../course/index.js';
+import {
+  summarizeLessons,
+  summarizeWords,
+} from '../../domain/progress/courseSummaries.js';
+import {useAppStore} from '../../store/StoreContext.js';
+import {useStreak} from '../../store/useStreak.js';
+import AchievementGrid from './AchievementGrid.js';
+import GoalCalendar from './GoalCalendar.js';
+import LegibilityCard from './LegibilityCard.js';
+
+const ProgressScreen = () => {
+  const streak = useStreak();
+  const wordCount = useAppStore(
+    state => summarizeWords(state.wordsByLessonId, getLesson).wordCount,
+  );
+  const lessonCount = useAppStore(
+    state => summarizeLessons(state.lessonsById, getLesson).lessonCount,
+  );
+
+  return (
+    <Screen
+      header={
+        <AppText variant="title" role="heading">
+          Progress
+        </AppText>
+      }>
+      <Row gap="sm">
+        <StatTile
+          icon={Flame}
+          color="accent"
+          value={streak}
+          label="day streak"
+        />
+        <StatTile
+          icon={BookOpen}
+          color="cyan"
+          value={wordCount}
+          label={wordCount === 1 ? 'word' : 'words'}
+        />
+        <StatTile
+          icon={Check}
+          color="mint"
+          value={lessonCount}
+          label={lessonCount === 1 ? 'lesson' : 'lessons'}
+        />
+      </Row>
+      <GoalCalendar />
+      <AchievementGrid />
+      <LegibilityCard />
+    </Screen>
+  );
+};
+
+export default ProgressScreen;

@@ -1,0 +1,72 @@
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText.js';
+import AudioButtons from '../../components/AudioButtons.js';
+import Card from '../../components/Card.js';
+import Tag from '../../components/Tag.js';
+import {containsKeyword} from '../../domain/keywordMatch.js';
+import {splitByKeyword} from '../../domain/practice/splitByKeyword.js';
+
+const GAP_TEXT = '______';
+
+const TextWithGap = ({text, keyword, isRevealed}) => {
+  const segments = splitByKeyword(text, keyword);
+  const spokenText = segments
+    .map(segment => (segment.isKeyword ? 'blank' : segment.text))
+    .join('');
+  return (
+    <AppText
+      variant="heading"
+      isCentered
+      accessibilityLabel={isRevealed ? text : spokenText}
+      role="heading">
+      {segments.map((segment, index) =>
+        segment.isKeyword ? (
+          <AppText key={index} variant="heading" color="link">
+            {isRevealed ? segment.text : GAP_TEXT}
+          </AppText>
+        ) : (
+          segment.text
+        ),
+      )}
+    </AppText>
+  );
+};
+
+/** The cue of a question and, once isRevealed, the word with its audio. */
+const PracticePrompt = ({word, mode, isRevealed}) => {
+  const isSynonymShown =
+    mode === 'gap' && !containsKeyword(word.synonym, word.text);
+  return (
+    <Card style={styles.card}>
+      <Tag label={isSynonymShown ? `≈ ${word.synonym}` : word.partOfSpeech} />
+      {mode !== 'audio' && (
+        <TextWithGap
+          text={mode === 'gap' ? word.exampleSentence : word.definition}
+          keyword={word.text}
+          isRevealed={isRevealed}
+        />
+      )}
+      {isRevealed && (
+        <AppText variant="ipaLarge" isCentered>
+          <AppText variant="heading" color="link">
+            {word.text}
+          </AppText>{' '}
+          /{word.ipa}/
+        </AppText>
+      )}
+      {(mode === 'audio' || isRevealed) && (
+        <AudioButtons
+          clips={[word.clip]}
+          subject="the word"
+          size={isRevealed ? undefined : 72}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {minHeight: 160, alignItems: 'center', justifyContent: 'center'},
+});
+
+export default PracticePrompt;

@@ -1,0 +1,147 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Appear from '../../components/Appear.js';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import FeedbackSheet from '../../components/FeedbackSheet.js';
+import Footer from '../../components/Footer.js';
+import Notice from '../../components/Notice.js';
+import Row from '../../components/Row.js';
+import ScreenBody from '../../components/ScreenBody.js';
+import TextField from '../../components/TextField.js';
+import {useStopOnLeave} from '../../components/useStopOnLeave.js';
+import {MAX_WORD_LENGTH} from '../../config/inputLimits.js';
+import {gradeRecall} from '../../domain/practice/questions.js';
+import {useServices} from '../../services/ServicesContext.js';
+import {spacing} from '../../theme/index.js';
+import PracticePrompt from './PracticePrompt.js';
+
+const TITLES_BY_MODE = {
+  audio: 'Listen, then write it',
+  definition: 'Which word is this?',
+  gap: 'Write the missing word',
+};
+
+const HINT_TITLES = {
+  requested: 'Hint',
+  synonym: 'Right idea! We need another word',
+};
+
+function getHintMessage({text}) {
+  const letterCount = text.replace(/[^a-z0-9]/gi, '').length;
+  return `It starts with “${text[0]}” and has ${letterCount} letters.`;
+}
+
+/** answer is undefined until the learner has answered. */
+const PracticeQuestion = ({
+  question,
+  caption,
+  answer,
+  onAnswer,
+  onContinue,
+  onDisableAudio,
+}) => {
+  const {word, mode} = question;
+  const {audioPlayer} = useServices();
+  const [inputText, setInputText] = useState('');
+  const [hintReason, setHintReason] = useState(null);
+  const canCheck = !answer && inputText.trim() !== '';
+  useStopOnLeave(audioPlayer.stop);
+
+  useEffect(() => {
+    if (mode === 'audio') {
+      audioPlayer.play([word.clip]);
+    }
+  }, [audioPlayer, mode, word]);
+
+  const submitAnswer = isCorrect =>
+    onAnswer({isCorrect, isAssisted: hintReason !== null});
+
+  const checkInput = () => {
+    const grade = gradeRecall(question, inputText);
+    if (grade === 'synonym' && hintReason !== 'synonym') {
+      setHintReason('synonym');
+    } else {
+      submitAnswer(grade === 'correct');
+    }
+  };
+
+  const footer = answer ? (
+    <FeedbackSheet
+      isCorrect={answer.isCorrect}
+      title={answer.isCorrect ? 'Correct!' : `The word is “${word.text}”`}
+      message={mode === 'definition' ? word.exampleSentence : word.definition}>
+      <Button label="Continue" onPress={onContinue} />
+    </FeedbackSheet>
+  ) : (
+    <Footer>
+      <Button label="Check" isDisabled={!canCheck} onPress={checkInput} />
+    </Footer>
+  );
+
+  return (
+    <ScreenBody footer={footer}>
+      <Appear from="right" style={styles.content}>
+        <View>
+          <AppText variant="caption">{caption}</AppText>
+          <AppText variant="heading" role="heading">
+            {TITLES_BY_MODE[mode]}
+          </AppText>
+        </View>
+        <PracticePrompt word={word} mode={mode} isRevealed={Boolean(answer)} />
+        <Card>
+          <TextField
+            label="Write the word"
+            autoFocus
+            enterKeyHint="done"
+            maxLength={MAX_WORD_LENGTH}
+            value={inputText}
+            readOnly={Boolean(answer)}
+            status={answer && (answer.isCorrect ? 'right' : 'wrong')}
+            onChangeText={setInputText}
+            onSubmitEditing={() => canCheck && checkInput()}
+          />
+          {!answer && hintReason && (
+            <Notice
+              icon={Lightbulb}
+              title={HINT_TITLES[hintReason]}
+              message={getHintMessage(word)}
+            />
+          )}
+          {!answer && (
+            <Row isSpread isWrapped gap="xs" style={styles.links}>
+              <Button
+                variant="link"
+                label="Hint"
+                icon={Lightbulb}
+                isDisabled={hintReason !== null}
+                onPress={() => setHintReason('requested')}
+              />
+              <Button
+                variant="link"
+                label="I don’t know"
+                onPress={() => submitAnswer(false)}
+              />
+            </Row>
+          )}
+        </Card>
+        {!answer && mode === 'audio' && (
+          <Button
+            variant="link"
+            label="I can’t listen now"
+            onPress={onDisableAudio}
+          />
+        )}
+      </Appear>
+    </ScreenBody>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.lg},
+  links: {marginHorizontal: -spacing.sm, marginBottom: -spacing.sm},
+});
+
+export default PracticeQuestion;

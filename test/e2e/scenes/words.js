@@ -1,0 +1,65 @@
+import {enterText, pressButton, pressControl} from '../support/pageActions.js';
+
+const FIRST_LESSON_WORDS = ['budget', 'cost', 'spend', 'save', 'cheap'];
+
+function openWords(page) {
+  return pressControl(page, 'tab', 'My Words');
+}
+
+async function searchWords(page, text) {
+  await openWords(page);
+  await enterText(page, 'Search your words', text);
+}
+
+async function checkAnswer(page, text) {
+  await enterText(page, 'Write the word', text);
+  await pressButton(page, 'Check');
+}
+
+/** Opens Practice and answers the first questionCount questions correctly. */
+async function startPractice(page, questionCount) {
+  await openWords(page);
+  await pressButton(page, /words to practice/);
+  for (const text of FIRST_LESSON_WORDS.slice(0, questionCount)) {
+    await checkAnswer(page, text);
+    await pressButton(page, 'Continue');
+  }
+}
+
+const createPracticeScene = (name, questionCount, prepare) => ({
+  name: `words-practice-${name}`,
+  query: {scenario: 'finishedLesson', tier: 'free'},
+  async prepare(page) {
+    await startPractice(page, questionCount);
+    await prepare?.(page);
+  },
+});
+
+export const scenes = [
+  {name: 'words-empty', query: {scenario: 'newLearner'}, prepare: openWords},
+  {
+    name: 'words-list',
+    query: {scenario: 'history'},
+    async prepare(page) {
+      await openWords(page);
+      await pressButton(page, 'balance, play word');
+    },
+  },
+  {
+    name: 'words-search',
+    query: {scenario: 'history'},
+    prepare: page => searchWords(page, 'pay'),
+  },
+  {
+    name: 'words-no-match',
+    query: {scenario: 'history'},
+    prepare: page => searchWords(page, 'zzz'),
+  },
+  createPracticeScene('audio', 0),
+  createPracticeScene('definition-hint', 1, page => pressButton(page, 'Hint')),
+  createPracticeScene('gap', 2),
+  createPracticeScene('right', 0, page => checkAnswer(page, 'budget')),
+  createPracticeScene('wrong', 2, page => checkAnswer(page, 'spand')),
+  createPracticeScene('summary', 5),
+  createPracticeScene('done', 5, page => pressButton(page, 'Done')),
+];
