@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
 import {createStore} from 'zustand';
 import {PRODUCTS} from '../protocol/products.js';
+import {compareTiers} from '../src/domain/access.js';
 import {NO_SUBSCRIPTION} from '../src/domain/entitlement.js';
 import {BillingError} from '../src/services/billing/BillingError.js';
+import {canStartTrial} from '../src/services/billing/storeProducts.js';
 
 // Outside the app's key prefix, because a store account outlives the app's data.
 const ACCOUNT_KEY = 'fakeBilling:account';
@@ -18,9 +20,9 @@ const NEW_ACCOUNT = {
   isRestoreRequired: false,
 };
 
-function getTrialDayCount({tier, period}, {isTrialUsed}) {
-  const hasTrial = tier === 'proAI' && period === 'year' && !isTrialUsed;
-  return hasTrial ? TRIAL_DAY_COUNT : 0;
+function getTrialDayCount(plan, {subscription, isTrialUsed}) {
+  const currentTier = subscription?.tier ?? 'free';
+  return canStartTrial(plan, currentTier) && !isTrialUsed ? TRIAL_DAY_COUNT : 0;
 }
 
 function createSubscription({tier, period, inTrial = false}) {
@@ -98,15 +100,11 @@ export function createFakeBilling(storage) {
   return {
     async getOffers() {
       const account = await requestAccount();
-      return Object.values(PRODUCTS).map(plan => {
-        const price = PRICES[plan.tier][plan.period];
-        return {
-          ...plan,
-          price,
-          displayPrice: `$${price}`,
-          trialDayCount: getTrialDayCount(plan, account),
-        };
-      });
+      return Object.values(PRODUCTS).map(plan => ({
+        ...plan,
+        displayPrice: `$${PRICES[plan.tier][plan.period]}`,
+        trialDayCount: getTrialDayCount(plan, account),
+      }));
     },
 
     async purchase(tier, period) {
@@ -120,8 +118,8 @@ export function createFakeBilling(storage) {
           await updateAccount({pendingPlan: {tier, period}});
           throw new BillingError('pending', 'Simulated pending payment');
       }
-      // Leaving Pro + AI takes effect at the next renewal.
-      if (tier === 'pro' && getAccountEntitlement(account).tier === 'proAI') {
+      // Only a higher tier starts at once; another change waits for the renewal.
+      if (compareTiers(tier, getAccountEntitlement(account).tier) <= 0) {
         return getAccountEntitlement(account);
       }
       return getAccountEntitlement(

@@ -1,2 +1,4 @@
-export const useEntitlementSync = () => null;
-export const PaywallScreen = () => null;
+export {default as PaywallScreen} from './PaywallScreen.js';
+export {PERIOD_NAMES, TIER_NAMES} from './planText.js';
+export {useBillingActions} from './useBillingActions.js';
+export {useEntitlementSync} from './useEntitlementSync.js';

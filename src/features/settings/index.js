@@ -1,3 +1,3 @@
-export const SettingsScreen = () => null;
-export const LegalScreen = () => null;
-export const CreditsScreen = () => null;
+export {default as CreditsScreen} from './CreditsScreen.js';
+export {default as LegalScreen} from './LegalScreen.js';
+export {default as SettingsScreen} from './SettingsScreen.js';

@@ -1,0 +1,80 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Footer from '../../components/Footer.js';
+import Row from '../../components/Row.js';
+import {ROUTES} from '../../config/routeNames.js';
+import {compareTiers} from '../../domain/access.js';
+import {spacing} from '../../theme/index.js';
+import {TIER_NAMES, formatPrice} from './planText.js';
+
+const RENEWAL_TEXT = 'Renews until you cancel.';
+
+/** Returns the button's label and the billing terms that go below it. */
+function getPurchaseText(offer, currentTier, isCurrent) {
+  if (!offer.displayPrice) {
+    return {label: 'Getting prices…', terms: RENEWAL_TEXT};
+  }
+  if (isCurrent) {
+    return {label: 'Manage subscription', terms: 'This is your current plan.'};
+  }
+  const price = formatPrice(offer);
+  if (offer.trialDayCount > 0) {
+    return {
+      label: `Start ${offer.trialDayCount}-day free trial`,
+      terms: `Then ${price}. ${RENEWAL_TEXT}`,
+    };
+  }
+  if (compareTiers(offer.tier, currentTier) > 0) {
+    const verb = currentTier === 'free' ? 'Get' : 'Upgrade to';
+    return {
+      label: `${verb} ${TIER_NAMES[offer.tier]}`,
+      terms: `${price}. ${RENEWAL_TEXT}`,
+    };
+  }
+  return {
+    label: 'Change plan',
+    terms: `${price} from your next renewal. ${RENEWAL_TEXT}`,
+  };
+}
+
+const PurchaseFooter = ({offer, currentTier, isCurrent, billingActions}) => {
+  const navigation = useNavigation();
+  const {activeAction, purchasePlan, manageSubscription} = billingActions;
+  const {label, terms} = getPurchaseText(offer, currentTier, isCurrent);
+  const openDocument = documentId =>
+    navigation.navigate(ROUTES.legal, {documentId});
+
+  return (
+    <Footer>
+      <Button
+        label={activeAction === 'purchase' ? 'Waiting for the store…' : label}
+        isLoading={!offer.displayPrice || activeAction === 'purchase'}
+        isDisabled={activeAction === 'restore'}
+        onPress={isCurrent ? manageSubscription : () => purchasePlan(offer)}
+      />
+      <AppText variant="caption" isCentered>
+        {terms}
+      </AppText>
+      <Row style={styles.links}>
+        <Button
+          variant="link"
+          label="Terms"
+          onPress={() => openDocument('terms')}
+        />
+        <Button
+          variant="link"
+          label="Privacy"
+          onPress={() => openDocument('privacy')}
+        />
+      </Row>
+    </Footer>
+  );
+};
+
+const styles = StyleSheet.create({
+  links: {justifyContent: 'center', marginVertical: -spacing.md},
+});
+
+export default PurchaseFooter;

@@ -1,0 +1,58 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
+import Notice from '../../components/Notice.js';
+import {useAppStore} from '../../store/StoreContext.js';
+import ResetSheet from './ResetSheet.js';
+import SettingsRow from './SettingsRow.js';
+import SettingsSection from './SettingsSection.js';
+
+const DataSection = () => {
+  const providerName = useAppStore(
+    state => state.settings.consentedProviderName,
+  );
+  const setConsentedProvider = useAppStore(state => state.setConsentedProvider);
+  const [isConsentWithdrawn, setIsConsentWithdrawn] = useState(false);
+  const [isResetOpen, setIsResetOpen] = useState(false);
+
+  const withdrawConsent = () => {
+    setConsentedProvider(null);
+    setIsConsentWithdrawn(true);
+  };
+
+  const notice = isConsentWithdrawn && !providerName && (
+    <Notice
+      tone="success"
+      icon={CircleCheck}
+      title="Sharing is off"
+      message="We’ll ask you again before your next coach chat or call."
+    />
+  );
+
+  return (
+    <>
+      <SettingsSection title="Your data" notice={notice}>
+        {providerName && (
+          <SettingsRow
+            icon={ShieldOff}
+            color="orange"
+            title="Stop sharing with the AI coach"
+            subtitle={`Your chats and calls go to ${providerName}`}
+            trailing={null}
+            onPress={withdrawConsent}
+          />
+        )}
+        <SettingsRow
+          icon={Trash}
+          color="coral"
+          title="Reset progress"
+          onPress={() => setIsResetOpen(true)}
+        />
+      </SettingsSection>
+      {isResetOpen && <ResetSheet onClose={() => setIsResetOpen(false)} />}
+    </>
+  );
+};
+
+export default DataSection;
