@@ -38,7 +38,7 @@ function applyEdits(transcript, {startOffset, endOffset}, edits) {
  * is a list of [token, replacement]; an earlier problem wins a shared token.
  */
 export function createMark(transcript, group, problems) {
-  const startOffset = group.verbs[0].wordStartOffset;
+  const startOffset = group.firstToken.wordStartOffset;
   const endOffset = group.lastToken.wordEndOffset;
   const text = transcript.slice(startOffset, endOffset);
   const range = {text, startOffset, endOffset};

@@ -1,6 +1,6 @@
 import {createMark} from './createMark.js';
 import {parseTranscript} from './parser/parseTranscript.js';
-import {checkAgreement} from './rules/agreement.js';
+import {checkAgreement, hasDoubtfulAgreement} from './rules/agreement.js';
 import {checkConditional} from './rules/conditional.js';
 import {checkForms} from './rules/forms.js';
 import {checkFutureWill} from './rules/futureWill.js';
@@ -8,6 +8,7 @@ import {checkPastSimple} from './rules/pastSimple.js';
 import {isPractisedTense} from './rules/practisedTense.js';
 import {checkPresentPerfect} from './rules/presentPerfect.js';
 import {checkPresentSimple} from './rules/presentSimple.js';
+import {checkSubordinateModal} from './rules/subordinateModal.js';
 
 export {loadLanguageData} from './lexicon/languageModel.js';
 
@@ -21,11 +22,18 @@ const TENSE_RULES = new Map([
 
 function markGroup(transcript, group, tense) {
   // In order of priority: the first problem supplies the note.
-  const problems = [TENSE_RULES.get(tense), checkForms, checkAgreement]
+  const problems = [
+    TENSE_RULES.get(tense),
+    checkSubordinateModal,
+    checkForms,
+    checkAgreement,
+  ]
     .map(checkGroup => checkGroup(group))
     .filter(Boolean);
   const isMarked =
-    problems.length > 0 ? !group.isUncertain : isPractisedTense(group, tense);
+    problems.length > 0
+      ? !group.isUncertain
+      : isPractisedTense(group, tense) && !hasDoubtfulAgreement(group);
   return isMarked ? [createMark(transcript, group, problems)] : [];
 }
 

@@ -19,12 +19,13 @@ const PRINCIPAL_PART_OVERRIDES = {
     ['got', 'got'],
     ['got', 'gotten'],
   ],
+  slit: [['slit', 'slit']],
   relay: [['relayed', 'relayed']],
 };
 
 /** Look like an irregular verb plus -ed, and are correct all the same. */
 const VALID_REGULAR_FORMS = createWordSet(`costed forecasted hanged lied putted
-  sited wined singed betted bided ringed winded leaded teared bared`);
+  sited wined betted leaded bared`);
 
 /** Base forms that are also the past form of another verb. */
 const BASE_HOMOGRAPHS = createWordSet(
@@ -34,7 +35,7 @@ const BASE_HOMOGRAPHS = createWordSet(
 /** Verbs that the language model knows only as nouns, or not at all. */
 const WORKPLACE_VERBS = createWordSet(`onboard offboard refactor debug reboot
   prototype whiteboard wireframe upsell upskill invoice message text benchmark
-  brainstorm outsource crowdfund bootstrap back`);
+  brainstorm outsource crowdfund bootstrap forward`);
 
 const FIXED_FORMS = {
   am: ['be', 'present'],
@@ -51,6 +52,16 @@ const SUFFIX_FORMS = [
   [/ing$/, ['gerund']],
   [/[^s]s$/, ['thirdPerson']],
 ];
+
+const SILENT_E_STEM_PATTERN = /([^aeiou]|^)[aeiou][^aeiouwxy]$|[^s]s$|th$/;
+
+/** Base forms that end like an inflection: need, succeed, embed. */
+const FALSE_SUFFIX_PATTERN = /^.eed$|ceed$|^embed$/;
+
+/** Double their last letter, and are missing from english-verbs-irregular. */
+const DOUBLING_VERBS = createWordSet(
+  'prefer refer transfer defer occur incur debug bootstrap',
+);
 
 const principalParts = new Map(
   Object.entries({...irregularVerbs, ...PRINCIPAL_PART_OVERRIDES}),
@@ -89,34 +100,39 @@ function isKnownVerb(word) {
   );
 }
 
-function findLemma(word) {
-  const stem = word.replace(/(ed|ing|es|s)$/, '');
-  // "hoped" and "uses" come from hope and use; "worked" and "goes" do not end in e.
-  const prefersFinalE = /([^aeiou]|^)[aeiou][^aeiouwxy]$|[^s]s$|th$|ng$/.test(
-    stem,
-  );
-  const stems = prefersFinalE ? [`${stem}e`, stem] : [stem, `${stem}e`];
-  const candidates = /[^e]s$/.test(word)
-    ? [stem]
-    : [
-        stem.replace(/i$/, 'y'),
-        ...stems,
-        stem.replace(/(.)\1$/, '$1'),
-        stem.replace(/y$/, 'ie'),
-      ].filter((candidate, index) => index > 0 || candidate !== stem);
-  return candidates.find(lemma => lemma.length > 1 && isKnownVerb(lemma));
+/** Returns the possible lemmas of a word with a regular suffix, likeliest first. */
+function getLemmaCandidates(word) {
+  if (/[^e]s$/.test(word)) {
+    return [word.slice(0, -1)];
+  }
+  const stem = word.replace(/(ed|ing|es)$/, '');
+  // "Hoped" and "breathes" come from hope and breathe, not from hop and breath.
+  const stems = SILENT_E_STEM_PATTERN.test(stem)
+    ? [`${stem}e`, stem]
+    : [stem, `${stem}e`];
+  return [
+    ...(stem.endsWith('i') ? [stem.replace(/i$/, 'y')] : []),
+    ...stems,
+    stem.replace(/(.)\1$/, '$1'),
+    stem.replace(/y$/, 'ie'),
+  ];
 }
 
+function findLemma(word) {
+  return getLemmaCandidates(word).find(
+    lemma => lemma.length > 1 && isKnownVerb(lemma),
+  );
+}
+
+/** Whether word, which is no listed form of lemma, is a form such as "goed". */
 function isOverregularized(word, lemma) {
+  const isIrregularPast = ([past]) =>
+    !past.endsWith('ed') || past.length <= lemma.length;
   return (
     word.endsWith('ed') &&
     !VALID_REGULAR_FORMS.has(word) &&
-    (principalParts
-      .get(lemma)
-      ?.every(
-        ([past]) => !past.endsWith('ed') || past.length <= lemma.length,
-      ) ??
-      false)
+    principalParts.has(lemma) &&
+    principalParts.get(lemma).every(isIrregularPast)
   );
 }
 
@@ -129,8 +145,7 @@ export function lookUpVerb(word) {
     return irregularForms.get(word);
   }
   const forms = SUFFIX_FORMS.find(([suffix]) => suffix.test(word))?.[1];
-  // "need" and "seed" are base forms; "agreed" and "freed" are not.
-  const isInflected = forms && !/^.eed$|ceed$|^embed$/.test(word);
+  const isInflected = forms && !FALSE_SUFFIX_PATTERN.test(word);
   const lemma = isInflected && findLemma(word);
   if (lemma) {
     return {
@@ -142,6 +157,7 @@ export function lookUpVerb(word) {
   if (!isKnownVerb(word)) {
     return null;
   }
+  // The model knows the word but not its stem, as with "focus" or "curated".
   const isBase = !isInflected || /(us|as)$/.test(word);
   return {
     lemma: isBase ? word : word.replace(/(ed|ing|s)$/, ''),
@@ -150,13 +166,9 @@ export function lookUpVerb(word) {
 }
 
 function getRegularPast(lemma) {
-  const stem = lemma
-    .replace(/e$/, '')
-    .replace(/([^aeiou])y$/, '$1i')
-    .replace(
-      /^(pre|re|trans|de|in|con)(fer)$|^(oc|in|re|con)cur$|^debug$/,
-      word => word + word.at(-1),
-    );
+  const stem = DOUBLING_VERBS.has(lemma)
+    ? lemma + lemma.at(-1)
+    : lemma.replace(/e$/, '').replace(/([^aeiou])y$/, '$1i');
   return `${stem}ed`;
 }
 
@@ -166,6 +178,15 @@ export function getPastForm(lemma) {
 
 export function getParticiple(lemma) {
   return principalParts.get(lemma)?.[0][1] ?? getRegularPast(lemma);
+}
+
+export function getGerund(lemma) {
+  const doubledStem = lemma + lemma.at(-1);
+  const doublesLastLetter =
+    getPastForm(lemma).startsWith(doubledStem) ||
+    /^[^aeiou]+[aeiou][^aeiouwxy]$|^(begin|forget)$/.test(lemma);
+  const stem = lemma.replace(/([^eoi])e$/, '$1').replace(/ie$/, 'y');
+  return `${doublesLastLetter ? doubledStem : stem}ing`;
 }
 
 export function getThirdPersonForm(lemma) {

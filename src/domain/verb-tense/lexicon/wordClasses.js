@@ -23,6 +23,8 @@ export const QUESTION_WORDS = createWordSet(
   'what where when why how who which whatever whoever',
 );
 
+export const RELATIVE_PRONOUNS = createWordSet('that which who what');
+
 export const COORDINATORS = createWordSet('and but or nor');
 
 export const CONDITION_WORDS = createWordSet('if unless');
@@ -34,26 +36,21 @@ export const TIME_CONJUNCTIONS = createWordSet(
 /** Words that a new clause can follow. */
 export const CLAUSE_OPENERS = createWordSet(`and but or so because if unless
   when whenever while although though then whether where why well okay ok yes
-  yeah now yesterday today tomorrow ago`);
+  yeah now yesterday today tomorrow ago sorry`);
 
 /** Words that can stand between a subject, its auxiliaries and its verb. */
 export const MEDIAL_ADVERBS = createWordSet(`not never ever always usually often
   sometimes seldom just already also still even only then now soon first almost
-  maybe perhaps however therefore rather all both once later again yet long`);
+  maybe perhaps however therefore rather all both once later again yet long
+  too sure quite very thereby likely guys myself ourselves itself themselves`);
 
 export const PARTICLES = createWordSet('up out off down back away over');
 
-export const WEEKDAYS = createWordSet(
-  'monday tuesday wednesday thursday friday saturday sunday',
-);
-
-export const TIME_NOUNS = new Set([
-  ...WEEKDAYS,
-  ...createWordSet(`minute hour day week weekend month quarter year decade time
-    morning afternoon evening night spring summer autumn winter sprint january
-    february march april may june july august september october november
-    december`),
-]);
+const TIME_NOUNS =
+  createWordSet(`minute hour day week weekend month quarter year
+  decade time morning afternoon evening night spring summer autumn winter sprint
+  monday tuesday wednesday thursday friday saturday sunday january february
+  march april may june july august september october november december`);
 
 export function isTimeNoun(word) {
   return TIME_NOUNS.has(word) || TIME_NOUNS.has(word.replace(/s$/, ''));
@@ -76,8 +73,11 @@ export const IRREGULAR_PLURALS = createWordSet(
 export const MASS_NOUNS = createWordSet(`work access experience time control
   trouble lunch breakfast support help cash credit interest power respect trust
   hope doubt love need reason cause room space stock staff contact influence
-  practice use pay leave cover input research water value impact demand focus
-  change charge play sleep exercise supply care notice permit drive say reach
+  practice pay leave cover input research water value impact demand focus charge play sleep exercise supply care notice permit drive reach
   proof balance budget email mail training transport travel rent debt trade
   sound light smoke dance class school business profit progress stress lead
-  seed test review sign report release design`);
+  seed test review sign report release design cost`);
+
+/** People at work and at home; these nouns rarely begin a compound noun. */
+export const ROLE_NOUNS = createWordSet(`manager boss supervisor director
+  colleague coworker teammate friend wife husband mother father brother sister`);

@@ -1,13 +1,12 @@
-import {
-  createWordSet,
-  MODALS,
-  SUBJECT_PRONOUNS,
-} from '../lexicon/wordClasses.js';
+import {createWordSet, MODALS} from '../lexicon/wordClasses.js';
 
 const MAX_REPEAT_LENGTH = 4;
 const MAX_REPAIR_WORD_COUNT = 2;
 const HESITATION_PATTERN = /^(u+[hm]+|e+r+m*|e+h+m*|a+h+|h+m+|m+h*m+|oh)$/;
 const REPAIR_WORDS = createWordSet('sorry no wait');
+const SINGULAR_PRONOUNS = createWordSet('he she it');
+
+/** After these, "you know" and "I mean" are meant literally. */
 const LITERAL_PHRASE_CUES = createWordSet('do did not if as what let that');
 
 function getFillerLength(tokens, index) {
@@ -54,21 +53,19 @@ function isSameLemma(left, right) {
   );
 }
 
-/** One word said twice is not a repeat in "have had" or "we test tests". */
+/** Two forms of one verb are no repeat in "have had", "is being" or "we test tests". */
 function isWordRepeat(previous, first, second) {
   if (first.word === second.word) {
-    return first.word !== 'had';
+    const isPerfect =
+      first.word === 'had' || (first.word === 'have' && first.isClitic);
+    return !isPerfect;
   }
   const {lemma, forms} = second.verb;
   if (lemma === 'have' || lemma === 'do') {
-    return (
-      !forms.has('participle') && !forms.has('base') && !forms.has('gerund')
-    );
+    return forms.has('thirdPerson');
   }
   if (forms.has('thirdPerson') && lemma !== 'be') {
-    return (
-      SUBJECT_PRONOUNS.has(previous?.word) && /^(s?he|it)$/.test(previous.word)
-    );
+    return SINGULAR_PRONOUNS.has(previous?.word);
   }
   return !forms.has('gerund') && second.word !== 'been';
 }

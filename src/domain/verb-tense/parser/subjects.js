@@ -8,17 +8,19 @@ import {
   createWordSet,
   DETERMINERS,
   INDEFINITE_PRONOUNS,
-  IRREGULAR_PLURALS,
   isTimeNoun,
   MODALS,
   NOMINATIVE_PRONOUNS,
+  RELATIVE_PRONOUNS,
   SUBJECT_PRONOUNS,
-  VARIABLE_NUMBER_NOUNS,
 } from '../lexicon/wordClasses.js';
+import {getNounNumber, hasUnambiguousNumber} from './nounNumber.js';
 import {
   BOUNDARY,
   findPhraseStart,
   getLemma,
+  hasForm,
+  isFillerLike,
   isNoun,
   isVerb,
   skipAdverbs,
@@ -33,20 +35,17 @@ const PRONOUN_NUMBERS = {
   you: 'plural',
   they: 'plural',
 };
-const OTHER_SUBJECTS = createWordSet(`that which who what there here this these
-  those one some many both all each others mine ours yours`);
-const PREPOSITION_LIKE_CONJUNCTIONS = createWordSet(
+const OTHER_SUBJECTS = createWordSet(`there here this these those one some many
+  others mine ours yours`);
+const QUANTIFIERS = createWordSet('one some many most all both each none');
+const SUBJECT_COORDINATORS = createWordSet('and or nor');
+
+/** Tagged as prepositions, but they also open a clause. */
+const CONJUNCTIVE_PREPOSITIONS = createWordSet(
   'after before since until as like',
 );
 
-function isPreposition({tag, word}) {
-  return (
-    (tag === 'ADP' || word === 'to') && !PREPOSITION_LIKE_CONJUNCTIONS.has(word)
-  );
-}
-
-function isClauseStart(start) {
-  const {previous} = start;
+function isClauseStart({previous}) {
   const lemma = getLemma(previous);
   return (
     previous === BOUNDARY ||
@@ -55,103 +54,154 @@ function isClauseStart(start) {
     (REPORTING_VERBS.has(lemma) && !CAUSATIVE_VERBS.has(lemma)) ||
     (previous.tag === 'ADV' && !isVerb(previous.previous)) ||
     isTimeNoun(previous.word) ||
-    previous.word === 'that'
+    previous.word === 'that' ||
+    previous.word === 'since'
   );
 }
 
 /** Whether start follows "X and", where X can be the first half of a subject. */
-function followsConjunct({previous}) {
-  const conjunct = previous.previous;
+function isSecondConjunct(start) {
+  const conjunct = start.previous.previous;
+  if (
+    !SUBJECT_COORDINATORS.has(start.previous.word) ||
+    !(isNoun(conjunct) || conjunct.tag === 'PRON')
+  ) {
+    return false;
+  }
+  const conjunctStart = findPhraseStart(conjunct);
+  const governor = conjunctStart.previous;
+  if (start.word === 'i') {
+    return true;
+  }
+  if (SUBJECT_PRONOUNS.has(start.word)) {
+    // "Ana and she" is rare, so it needs a clear start of a clause.
+    return (
+      isClauseStart(conjunctStart) &&
+      governor.word !== 'and' &&
+      governor.tag !== 'ADV'
+    );
+  }
+  const isObject =
+    DETERMINERS.has(conjunctStart.word) &&
+    !isClauseStart(conjunctStart) &&
+    NOMINATIVE_PRONOUNS.has(skipAdverbs(governor, 'previous').word);
+  return !isObject;
+}
+
+/** Whether "it" or "you" is the object of a preposition or of "let". */
+function isObjectPronoun({previous}) {
+  const isPreposition = previous.tag === 'ADP' || previous.word === 'to';
   return (
-    /^(and|or|nor)$/.test(previous.word) &&
-    (isNoun(conjunct) || conjunct.tag === 'PRON')
+    (isPreposition && !CONJUNCTIVE_PREPOSITIONS.has(previous.word)) ||
+    CAUSATIVE_VERBS.has(getLemma(previous)) ||
+    MODALS.has(previous.word)
   );
+}
+
+/** Whether "it" or "you" may be an object, as in "the way we use it is new". */
+function canBeObjectPronoun(head) {
+  const {previous} = head;
+  const governor = skipAdverbs(previous, 'previous');
+  const isInNounPosition =
+    isNoun(governor) ||
+    governor.tag === 'ADJ' ||
+    DETERMINERS.has(governor.word) ||
+    (governor.tag === 'ADP' &&
+      governor.word !== 'to' &&
+      !hasForm(previous, 'gerund'));
+  const followsVerb =
+    isVerb(previous) || (previous.verb !== null && !isInNounPosition);
+  return followsVerb && !isClauseStart(head);
 }
 
 function describePronoun(head) {
-  const {word, previous} = head;
-  const isCoordinated =
-    followsConjunct(head) &&
-    (word === 'i' || isClauseStart(findPhraseStart(previous.previous)));
-  const isObject =
-    !NOMINATIVE_PRONOUNS.has(word) &&
-    (isPreposition(previous) ||
-      CAUSATIVE_VERBS.has(getLemma(previous)) ||
-      MODALS.has(previous.word));
-  // "The way we use it is new": the verb's subject is further to the left.
-  const canBeObject =
-    !NOMINATIVE_PRONOUNS.has(word) &&
-    !isClauseStart(head) &&
-    previous.verb !== null;
+  const isNominative = NOMINATIVE_PRONOUNS.has(head.word);
+  const startsClause = isNominative || !isObjectPronoun(head);
+  const isNumberLikely = startsClause && !isSecondConjunct(head);
   return {
-    number: PRONOUN_NUMBERS[word],
-    isNumberCertain: !isCoordinated && !isObject && !canBeObject,
+    head,
+    start: head,
+    number: PRONOUN_NUMBERS[head.word],
+    isNumberLikely,
+    isNumberCertain:
+      isNumberLikely && (isNominative || !canBeObjectPronoun(head)),
     isPronoun: true,
-    startsClause: !isObject,
+    startsClause,
   };
 }
 
-function getNounNumber({word}) {
-  return IRREGULAR_PLURALS.has(word) || /[^sui]s$/.test(word)
-    ? 'plural'
-    : 'singular';
-}
-
-function hasCertainNumber(head, start) {
-  const {word} = head;
-  if (INDEFINITE_PRONOUNS.has(word)) {
-    return true;
-  }
+/** Without punctuation, a determiner after a noun begins the next sentence. */
+function startsRunOnClause(start) {
+  const {previous} = start;
   return (
-    isNoun(head) &&
-    (DETERMINERS.has(start.word) || word === 'people') &&
-    !VARIABLE_NUMBER_NOUNS.has(word) &&
-    !isTimeNoun(word) &&
-    !/(ics|ing|[ui]s)$/.test(word) &&
-    !(head.isCapitalized && word.endsWith('s')) &&
-    head.previous.tag !== 'NUM' &&
-    (getNounNumber(head) === 'plural' ||
-      !/^(these|those|some|many|several)$/.test(start.word))
+    DETERMINERS.has(start.word) && (isNoun(previous) || previous.tag === 'NUM')
   );
 }
 
+/** Returns "the man" for "the phone" in "the man on the phone", or null. */
+function findModifiedSubject(start) {
+  const preposition = start.previous;
+  const head = preposition.previous;
+  if (
+    preposition.tag !== 'ADP' ||
+    !(isNoun(head) || QUANTIFIERS.has(head.word))
+  ) {
+    return null;
+  }
+  const outerStart = findPhraseStart(head);
+  return isClauseStart(outerStart) &&
+    !isSecondConjunct(outerStart) &&
+    !isTimeNoun(head.word)
+    ? {head, start: outerStart}
+    : null;
+}
+
 function describeNounPhrase(head, start) {
-  const startsClause = isClauseStart(start);
-  // Without punctuation, a determiner after a noun begins the next sentence.
-  const startsRunOnClause =
-    DETERMINERS.has(start.word) && isNoun(start.previous);
+  const startsClause = isClauseStart(start) || startsRunOnClause(start);
+  const isNumberLikely =
+    (startsClause || start.previous.tag !== 'ADP') &&
+    hasUnambiguousNumber(head, start);
+  const modified = startsClause ? null : findModifiedSubject(start);
   return {
-    number: getNounNumber(head),
-    isNumberCertain:
-      startsClause &&
-      start.pause !== 'comma' &&
-      !followsConjunct(start) &&
-      hasCertainNumber(head, start),
+    head,
+    start: modified?.start ?? start,
+    number: getNounNumber(modified?.head ?? head),
+    isNumberLikely,
+    isNumberCertain: isNumberLikely && startsClause && !isSecondConjunct(start),
     isPronoun: false,
-    startsClause: startsClause || startsRunOnClause,
+    startsClause: startsClause || modified !== null,
   };
 }
 
 /**
  * Describes the subject whose last token is head, or returns null if head
- * cannot end one. number is firstSingular, singular or plural.
+ * cannot end one. number is firstSingular, singular or plural; it is a guess
+ * unless isNumberCertain, and a good one if isNumberLikely.
+ * startsClause is false if the phrase may be an object.
  */
 export function describeSubject(head) {
-  if (SUBJECT_PRONOUNS.has(head.word)) {
-    return {head, start: head, ...describePronoun(head)};
+  const {word, previous} = head;
+  if (SUBJECT_PRONOUNS.has(word)) {
+    return describePronoun(head);
   }
-  if (INDEFINITE_PRONOUNS.has(head.word) || OTHER_SUBJECTS.has(head.word)) {
-    return {head, start: head, ...describeNounPhrase(head, head)};
+  const isPartitive =
+    previous.word === 'of' && (word === 'us' || word === 'them');
+  if (
+    INDEFINITE_PRONOUNS.has(word) ||
+    RELATIVE_PRONOUNS.has(word) ||
+    OTHER_SUBJECTS.has(word) ||
+    isPartitive
+  ) {
+    return describeNounPhrase(head, head);
   }
-  const followsDeterminer =
-    DETERMINERS.has(head.previous.word) && head.tag !== 'ADJ';
-  if (isNoun(head) || head.tag === 'NUM' || followsDeterminer) {
-    const start = findPhraseStart(head);
-    return {head, start, ...describeNounPhrase(head, start)};
-  }
-  return null;
+  const isNounLike =
+    isNoun(head) ||
+    head.tag === 'NUM' ||
+    (DETERMINERS.has(previous.word) && head.tag !== 'ADJ');
+  return isNounLike ? describeNounPhrase(head, findPhraseStart(head)) : null;
 }
 
 export function findSubject(verbToken) {
-  return describeSubject(skipAdverbs(verbToken, 'previous'));
+  const head = skipAdverbs(verbToken, 'previous');
+  return describeSubject(isFillerLike(head) ? head.previous : head);
 }

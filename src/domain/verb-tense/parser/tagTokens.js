@@ -1,20 +1,44 @@
 import {tagWords} from '../lexicon/languageModel.js';
 import {lookUpVerb} from '../lexicon/verbForms.js';
 import {createWordSet, MODALS} from '../lexicon/wordClasses.js';
-import {hasForm, hasObject, skipAdverbs} from './tokens.js';
+import {hasForm, hasObject, hasOnlyForm, skipAdverbs} from './tokens.js';
 
 const MODEL_WORD_PATTERN = /^[a-z]{1,24}$/;
 const CLITIC_HOSTS = createWordSet(
   'he she it that there here what who where how everything everyone nobody',
 );
-const FUNCTION_WORDS = createWordSet(`but can till while up out off down well
-  even still like people please except`);
 
-function getModelWord({word}) {
+/** The model lists these as verbs too, which they hardly ever are in speech. */
+const FUNCTION_WORDS = createWordSet(`but can till while up out off down well
+  even still people please except better back`);
+
+const IT_DEPARTMENT_CUES = createWordSet('the an our your');
+
+/** Returns a word that the model tags as it should tag token. */
+function getModelWord({word, previous}) {
+  if (word === "'s") {
+    return CLITIC_HOSTS.has(previous.word) ? 'is' : 'their';
+  }
+  if (word === 'am') {
+    return 'are';
+  }
   if (MODEL_WORD_PATTERN.test(word)) {
     return word;
   }
   return /^\d/.test(word) ? 'two' : 'thing';
+}
+
+function findVerb(word) {
+  const isCandidate =
+    MODEL_WORD_PATTERN.test(word) &&
+    !MODALS.has(word) &&
+    !FUNCTION_WORDS.has(word);
+  return isCandidate ? lookUpVerb(word) : null;
+}
+
+function setWord(token, word) {
+  token.word = word;
+  token.verb = findVerb(word);
 }
 
 /** Sets verb, the result of lookUpVerb, on each of tokens. */
@@ -23,11 +47,7 @@ export function addVerbForms(tokens) {
   for (const token of tokens) {
     const {word} = token;
     if (!verbsByWord.has(word)) {
-      const isCandidate =
-        MODEL_WORD_PATTERN.test(word) &&
-        !MODALS.has(word) &&
-        (word === 'like' || !FUNCTION_WORDS.has(word));
-      verbsByWord.set(word, isCandidate ? lookUpVerb(word) : null);
+      verbsByWord.set(word, findVerb(word));
     }
     token.verb = verbsByWord.get(word);
   }
@@ -44,7 +64,9 @@ function expandS(token) {
   const isPerfect =
     hasForm(verb, 'participle') &&
     (verb.word === 'had' || (hasObject(verb) && verb.word !== 'called'));
-  return isPerfect ? 'has' : 'is';
+  return isPerfect || (hasOnlyForm(verb, 'past') && hasObject(verb))
+    ? 'has'
+    : 'is';
 }
 
 function expandD(token) {
@@ -53,30 +75,32 @@ function expandD(token) {
   return isPerfect || verb.word === 'better' ? 'had' : 'would';
 }
 
+/** Resolves the words that the model would misread without their neighbours. */
+function resolveWord(token) {
+  const {word, previous, next} = token;
+  if (word === "'d") {
+    setWord(token, expandD(token));
+  } else if (word === 'it' && IT_DEPARTMENT_CUES.has(previous.word)) {
+    token.word = 'IT';
+  } else if (word === 'am' && /^\d/.test(previous.word) && next.word !== 'i') {
+    setWord(token, 'a.m.');
+  }
+}
+
+function tagInContext(tokens) {
+  const modelWords = tokens.flatMap(token =>
+    token.pause ? ['.', getModelWord(token)] : [getModelWord(token)],
+  );
+  return tagWords(modelWords).filter((_, index) => modelWords[index] !== '.');
+}
+
 /** Sets tag on each of the linked tokens, and expands 's and 'd. */
 export function addTags(tokens) {
-  const modelWords = [];
-  for (const token of tokens) {
-    if (token.word === "'d") {
-      token.word = expandD(token);
-      token.verb = token.word === 'had' ? lookUpVerb('had') : null;
-    }
-    const isVerbClitic =
-      token.word === "'s" && CLITIC_HOSTS.has(token.previous.word);
-    const possessiveWord = isVerbClitic ? 'is' : 'their';
-    if (token.pause) {
-      modelWords.push('.');
-    }
-    modelWords.push(token.word === "'s" ? possessiveWord : getModelWord(token));
-  }
-  const tags = tagWords(modelWords).filter(
-    (_, index) => modelWords[index] !== '.',
-  );
-  tokens.forEach((token, index) => {
-    token.tag = tags[index];
+  tokens.forEach(resolveWord);
+  tagInContext(tokens).forEach((tag, index) => {
+    tokens[index].tag = tag;
   });
   for (const token of tokens.filter(({word}) => word === "'s")) {
-    token.word = expandS(token);
-    token.verb = token.word === "'s" ? null : lookUpVerb(token.word);
+    setWord(token, expandS(token));
   }
 }

@@ -1,9 +1,10 @@
-import {CLAUSE_OPENERS} from '../lexicon/wordClasses.js';
+import {CLAUSE_OPENERS, createWordSet} from '../lexicon/wordClasses.js';
 import {getClauseStart} from './clauses.js';
 import {findTimeExpressions} from './timeExpressions.js';
 
 const MAX_TRAILING_DISTANCE = 10;
 const MAX_LEADING_DISTANCE = 5;
+const CLAUSE_SEPARATORS = createWordSet('and but so because');
 const FRAMES_BY_KIND = new Map([
   ['past', 'past'],
   ['future', 'future'],
@@ -27,9 +28,7 @@ function canLead(tokens, expression, group) {
   return (
     between !== null &&
     between.every(
-      token =>
-        token.pause !== 'sentence' &&
-        !/^(and|but|so|because)$/.test(token.word),
+      token => token.pause !== 'sentence' && !CLAUSE_SEPARATORS.has(token.word),
     )
   );
 }
@@ -104,7 +103,10 @@ function addFrames(groups) {
   }
   let precedesPastTime = false;
   for (const group of [...groups].reverse()) {
-    group.isIntroduction = group.frame === null && precedesPastTime;
+    group.isIntroduction =
+      group.previousFrame === null &&
+      precedesPastTime &&
+      group.times.size === 0;
     precedesPastTime ||= group.possibleTimes.has('past');
   }
 }
@@ -114,7 +116,8 @@ function addFrames(groups) {
  * - times: the kinds of time expression that certainly modify it, each mapped
  *   to 'leading' or 'trailing';
  * - possibleTimes: the kinds that may, since speech has no sentence ends;
- * - frame: the time last spoken of (past, present, future or null);
+ * - frame, previousFrame: the time last spoken of (past, present, future or
+ *   null), with and without the group itself;
  * - isIntroduction: whether it precedes a story that opens with a past time.
  */
 export function addTimeContext(tokens, groups) {

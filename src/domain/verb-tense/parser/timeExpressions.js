@@ -1,63 +1,85 @@
 import {createWordSet, isTimeNoun} from '../lexicon/wordClasses.js';
 import {findPhraseStart} from './tokens.js';
 
-const SINGLE_WORD_KINDS = new Map(
-  Object.entries({
-    past: 'yesterday',
-    future: 'tomorrow tonight',
-    habit: 'usually normally generally typically',
-    present:
-      'now today nowadays currently always often sometimes never still rarely whenever every each',
-    sequence: 'then suddenly finally eventually afterwards later',
-    earlier: 'previous previously before earlier former old ago recently once',
-  }).flatMap(([kind, words]) => words.split(' ').map(word => [word, kind])),
+/** "earlier" only hints at the past, so it excuses a past verb but never demands one. */
+const PHRASES_BY_KIND = {
+  past: ['yesterday'],
+  future: ['tomorrow', 'tonight'],
+  habit: ['usually', 'normally', 'generally', 'typically', 'these days'],
+  present: [
+    ...createWordSet(`now today nowadays currently always often sometimes never
+      still rarely whenever every each`),
+    'since then',
+  ],
+  sequence: [
+    ...createWordSet('then suddenly finally eventually afterwards later'),
+    'after that',
+  ],
+  earlier: [
+    ...createWordSet(
+      'previous previously before earlier former old recently once',
+    ),
+  ],
+};
+const KINDS_BY_PHRASE = new Map(
+  Object.entries(PHRASES_BY_KIND).flatMap(([kind, phrases]) =>
+    phrases.map(phrase => [phrase, kind]),
+  ),
 );
-const DURATION_WORDS = createWordSet('the my our this that for since');
+
+/** After these, "last week" is a period that may reach the present. */
+const PERIOD_CUES = createWordSet('the my our this that for since');
+
+/** Govern a time as a preposition does, but are tagged otherwise. */
+const GOVERNING_WORDS = createWordSet('than to as until since before like');
 const YEAR_PATTERN = /^(19|20)\d\d$/;
 
-function readPhrase(token) {
+function readLastOrNext({word, previous, next}) {
+  if (word === 'next' && previous.word === 'the') {
+    return {kind: 'sequence', start: previous, end: next};
+  }
+  const isPeriod =
+    PERIOD_CUES.has(previous.word) ||
+    next.word === 'minute' ||
+    next.word.endsWith('s');
+  return isPeriod
+    ? null
+    : {kind: word === 'last' ? 'past' : 'future', end: next};
+}
+
+function readSince({next}) {
+  if (next.word === 'last' && isTimeNoun(next.next.word)) {
+    return {kind: 'since', end: next.next};
+  }
+  const isTime =
+    YEAR_PATTERN.test(next.word) ||
+    isTimeNoun(next.word) ||
+    next.word === 'yesterday';
+  return isTime ? {kind: 'since', end: next} : null;
+}
+
+function readExpression(token) {
   const {word, previous, next} = token;
+  const twoWordKind = KINDS_BY_PHRASE.get(`${word} ${next.word}`);
+  if (twoWordKind) {
+    return {kind: twoWordKind, end: next};
+  }
   if ((word === 'last' || word === 'next') && isTimeNoun(next.word)) {
-    if (previous.word === 'the' && word === 'next') {
-      return {kind: 'sequence', start: previous, end: next};
-    }
-    const isAdverbial =
-      !DURATION_WORDS.has(previous.word) &&
-      next.word !== 'minute' &&
-      !next.word.endsWith('s');
-    return isAdverbial
-      ? {kind: word === 'last' ? 'past' : 'future', end: next}
-      : null;
+    return readLastOrNext(token);
   }
-  if (word === 'ago') {
+  if (word === 'since') {
+    return readSince(token);
+  }
+  if (word === 'ago' && isTimeNoun(previous.word)) {
     return {kind: 'past', start: findPhraseStart(previous)};
-  }
-  if (
-    word === 'since' &&
-    (YEAR_PATTERN.test(next.word) ||
-      isTimeNoun(next.word) ||
-      /^(last|yesterday)$/.test(next.word))
-  ) {
-    return {kind: 'since', end: next.word === 'last' ? next.next : next};
   }
   if (word === 'every' && isTimeNoun(next.word)) {
     return {kind: 'habit', end: next};
   }
-  if (word === 'these' && next.word === 'days') {
-    return {kind: 'habit', end: next};
-  }
-  if (word === 'after' && next.word === 'that') {
-    return {kind: 'sequence', end: next};
-  }
-  if (word === 'since' && next.word === 'then') {
-    return {kind: 'present', end: next};
-  }
   if (word === 'in' && YEAR_PATTERN.test(next.word)) {
     return {kind: 'earlier', end: next};
   }
-  return SINGLE_WORD_KINDS.has(word)
-    ? {kind: SINGLE_WORD_KINDS.get(word)}
-    : null;
+  return KINDS_BY_PHRASE.has(word) ? {kind: KINDS_BY_PHRASE.get(word)} : null;
 }
 
 /**
@@ -67,14 +89,12 @@ function readPhrase(token) {
 export function findTimeExpressions(tokens) {
   const expressions = [];
   for (let index = 0; index < tokens.length; index += 1) {
-    const token = tokens[index];
-    const phrase = readPhrase(token);
-    if (phrase && phrase.start?.index !== -1 && phrase.end?.index !== -1) {
-      const {kind, start = token, end = token} = phrase;
-      const {previous} = start;
+    const expression = readExpression(tokens[index]);
+    if (expression) {
+      const {kind, start = tokens[index], end = tokens[index]} = expression;
       const isGoverned =
-        previous.tag === 'ADP' ||
-        /^(than|to|as|until|since|before|like)$/.test(previous.word);
+        start.previous.tag === 'ADP' ||
+        GOVERNING_WORDS.has(start.previous.word);
       expressions.push({
         kind,
         start,

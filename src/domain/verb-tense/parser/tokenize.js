@@ -2,7 +2,7 @@ import {createWordSet} from '../lexicon/wordClasses.js';
 
 const WORD_PATTERN =
   /\d+(?:[.,:]\d+)+|[a-z0-9À-ÖØ-öø-ɏ]+(?:['’‘ʼ-][a-z0-9À-ÖØ-öø-ɏ]+)*/gi;
-const CONTRACTION_PATTERN = /^(.+?)(n't|'(?:ll|ve|re|m|d|s))$/;
+const CONTRACTION_PATTERN = /^(?!ain't)(.+?)(n't|'(?:ll|ve|re|m|d|s))$/;
 const BARE_CONTRACTION_PATTERN =
   /^(do|does|did|is|are|was|were|has|have|had|would|could|should|wo|ca)(nt)$|^(can)(not)$|^(i)(m|ve)$/;
 const TITLES = createWordSet('mr mrs ms dr');

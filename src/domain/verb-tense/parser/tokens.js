@@ -10,6 +10,7 @@ import {
 // Every scan is bounded, which keeps the analysis linear on any input.
 const MAX_ADVERB_COUNT = 4;
 const MAX_PHRASE_LENGTH = 6;
+const FINITE_FORMS = ['base', 'present', 'thirdPerson', 'past'];
 const TWO_WORD_ADVERBS = new Set([
   'kind of',
   'sort of',
@@ -37,6 +38,14 @@ export function hasForm(token, form) {
   return token.verb !== null && token.verb.forms.has(form);
 }
 
+export function hasOnlyForm(token, form) {
+  return hasForm(token, form) && token.verb.forms.size === 1;
+}
+
+export function canBeFinite(token) {
+  return FINITE_FORMS.some(form => hasForm(token, form));
+}
+
 export function getLemma(token) {
   return token.verb?.lemma ?? token.word;
 }
@@ -47,6 +56,16 @@ export function isNoun(token) {
 
 export function isVerb(token) {
   return token.tag === 'VERB' || token.tag === 'AUX' || MODALS.has(token.word);
+}
+
+/** Whether token is the filler of "he like went home". */
+export function isFillerLike({word, previous, next}) {
+  const followsHeOrShe = previous.word === 'he' || previous.word === 'she';
+  return (
+    word === 'like' &&
+    (hasOnlyForm(next, 'past') ||
+      (followsHeOrShe && isVerb(next) && hasForm(next, 'thirdPerson')))
+  );
 }
 
 function isMedialAdverb(token) {
@@ -89,10 +108,7 @@ export function findPhraseStart(head) {
     count += 1
   ) {
     // A time noun ends a phrase of its own: "last week sales dropped".
-    if (
-      isTimeNoun(start.previous.word) &&
-      start.previous.previous.tag !== 'NUM'
-    ) {
+    if (isTimeNoun(start.previous.word)) {
       return start;
     }
     start = start.previous;

@@ -1,19 +1,21 @@
+import {createWordSet} from '../lexicon/wordClasses.js';
 import {allowsSubjunctive} from '../parser/clauses.js';
 import {hasForm} from '../parser/tokens.js';
+import {isAuxiliary} from '../parser/verbChain.js';
 import {getFiniteForm} from './conjugation.js';
+
+const UNREAL_OPENERS = createWordSet('though suppose imagine only rather');
 
 function isUnrealWere({verbs: [head], subject, clauseType, isInverted}) {
   const opener = subject.start.previous.word;
   return (
     head.word === 'were' &&
-    (clauseType !== 'main' ||
-      isInverted ||
-      /^(though|suppose|imagine|only|rather)$/.test(opener))
+    (clauseType !== 'main' || isInverted || UNREAL_OPENERS.has(opener))
   );
 }
 
 function getNote(subject, head, expectedWord) {
-  if (/^(be|have|do)$/.test(head.verb.lemma)) {
+  if (isAuxiliary(head)) {
     const subjectText = subject.head.word === 'i' ? 'I' : subject.head.word;
     return `With “${subjectText}”, use “${expectedWord}”.`;
   }
@@ -22,11 +24,10 @@ function getNote(subject, head, expectedWord) {
     : 'With I, you, we, they or many things, the verb has no -s.';
 }
 
-/** Finds "she work", "they was" and "he don't". */
-export function checkAgreement(group) {
+function findDisagreement(group) {
   const {subject, verbs} = group;
   const [head] = verbs;
-  if (!subject?.isNumberCertain || head.verb === null) {
+  if (head.verb === null) {
     return null;
   }
   const isPresent = ['base', 'present', 'thirdPerson'].some(form =>
@@ -34,11 +35,7 @@ export function checkAgreement(group) {
   );
   const isPast = hasForm(head, 'past');
   const showsAgreement = isPast ? head.verb.lemma === 'be' : isPresent;
-  if (
-    !showsAgreement ||
-    isUnrealWere(group) ||
-    (hasForm(head, 'base') && allowsSubjunctive(group))
-  ) {
+  if (!showsAgreement || isUnrealWere(group)) {
     return null;
   }
   const expectedWord = getFiniteForm(
@@ -58,4 +55,18 @@ export function checkAgreement(group) {
     note: getNote(subject, head, expectedWord),
     edits: [[head, expectedWord]],
   };
+}
+
+/** Finds "she work", "they was" and "he don't". */
+export function checkAgreement(group) {
+  const isSubjunctive =
+    hasForm(group.verbs[0], 'base') && allowsSubjunctive(group);
+  return group.subject?.isNumberCertain && !isSubjunctive
+    ? findDisagreement(group)
+    : null;
+}
+
+/** Whether group is too doubtful to be called right, though not provably wrong. */
+export function hasDoubtfulAgreement(group) {
+  return Boolean(group.subject?.isNumberLikely && findDisagreement(group));
 }

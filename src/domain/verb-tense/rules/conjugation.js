@@ -3,7 +3,7 @@ import {
   getPastForm,
   getThirdPersonForm,
 } from '../lexicon/verbForms.js';
-import {MODALS} from '../lexicon/wordClasses.js';
+
 import {getLemma, hasForm} from '../parser/tokens.js';
 
 const BE_FORMS = {
@@ -40,41 +40,51 @@ function conjugate(lemma, tense, subject, needsAuxiliary) {
     : ['', getFiniteForm(lemma, tense, subject)];
 }
 
+function conjugateFor(group, token, tense) {
+  const {verbs, firstToken, isInverted, subject} = group;
+  const isNegative =
+    (verbs[0].next.word === 'not' && group.lastToken !== verbs[0]) ||
+    firstToken.word === 'not';
+  return conjugate(getLemma(token), tense, subject, isNegative || isInverted);
+}
+
+/** Returns the edits that put the second verb of group into tense. */
+export function replaceAuxiliary(group, tense) {
+  const [head, second] = group.verbs;
+  const [auxiliary, verb] = conjugateFor(group, second, tense);
+  return [
+    [head, auxiliary],
+    [second, verb],
+  ];
+}
+
 /** Whether the head only carries tense, unlike the "be" of "is sent". */
 function hasTenseAuxiliary({verbs: [head, second]}) {
-  if (!second) {
-    return false;
-  }
   const isPassiveOrContinuous =
-    hasForm(second, 'participle') || hasForm(second, 'gerund');
-  return (
-    MODALS.has(head.word) || getLemma(head) !== 'be' || !isPassiveOrContinuous
-  );
+    getLemma(head) === 'be' &&
+    second &&
+    (hasForm(second, 'participle') || hasForm(second, 'gerund'));
+  return second !== undefined && !isPassiveOrContinuous;
 }
 
 /** Returns the edits that put group into tense. */
 export function changeTense(group, tense) {
-  const [head, second] = group.verbs;
-  const negation = head.next.word === 'not' ? head.next : null;
-  const needsAuxiliary = negation !== null || group.isInverted;
-  const verbToken = hasTenseAuxiliary(group) ? second : head;
-  const [auxiliary, verb] = conjugate(
-    getLemma(verbToken),
-    tense,
-    group.subject,
-    needsAuxiliary,
-  );
-  if (verbToken !== head) {
+  if (hasTenseAuxiliary(group)) {
+    return replaceAuxiliary(group, tense);
+  }
+  const [head] = group.verbs;
+  const [auxiliary, verb] = conjugateFor(group, head, tense);
+  if (group.firstToken.word === 'not') {
     return [
-      [head, auxiliary],
-      [verbToken, verb],
+      [group.firstToken, `${auxiliary} not`],
+      [head, verb],
     ];
   }
-  if (negation && auxiliary && group.lastToken.index >= negation.index) {
-    const negationText = negation.isClitic ? "n't" : 'not';
+  const negation = head.next;
+  if (negation.word === 'not' && group.lastToken.index >= negation.index) {
     return [
       [head, auxiliary],
-      [negation, `${negationText} ${verb}`.trim()],
+      [negation, `${negation.isClitic ? "n't" : 'not'} ${verb}`.trim()],
     ];
   }
   return [[head, `${auxiliary} ${verb}`.trim()]];

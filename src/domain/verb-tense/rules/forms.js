@@ -1,20 +1,51 @@
 import {INTRANSITIVE_VERBS} from '../lexicon/verbClasses.js';
-import {getParticiple, getPastForm} from '../lexicon/verbForms.js';
-import {createWordSet, MODALS} from '../lexicon/wordClasses.js';
-import {findPhraseEnd, getLemma, hasForm} from '../parser/tokens.js';
-import {changeTense, getFiniteForm} from './conjugation.js';
+import {getGerund, getParticiple} from '../lexicon/verbForms.js';
+import {
+  createWordSet,
+  MODALS,
+  RELATIVE_PRONOUNS,
+} from '../lexicon/wordClasses.js';
+import {allowsSubjunctive} from '../parser/clauses.js';
+import {
+  findPhraseEnd,
+  getLemma,
+  hasForm,
+  hasObject,
+  hasOnlyForm,
+} from '../parser/tokens.js';
+import {changeTense, getFiniteForm, replaceAuxiliary} from './conjugation.js';
 
 const FOUNDED_NOUNS = createWordSet(
   'company startup start-up business firm agency studio charity',
 );
 
-function checkHead({verbs: [head], subject}) {
-  if (head.verb === null) {
-    return null;
+const ACTIVE_VERBS = createWordSet(
+  'agree work study think know want need understand',
+);
+
+/** Learners put "was" before these: "it was happened". */
+const EVENT_VERBS = createWordSet('happen occur arrive die disappear');
+
+function checkHead(group) {
+  const [head] = group.verbs;
+  if (group.firstToken.word === 'not' && !allowsSubjunctive(group)) {
+    return {
+      note: 'Put “do”, “does” or “did” before “not”.',
+      edits: changeTense(
+        group,
+        group.tense === 'pastSimple' ? 'pastSimple' : 'presentSimple',
+      ),
+    };
   }
-  const {lemma, forms, isOverregularized} = head.verb;
-  const pastForm = getFiniteForm(lemma, 'pastSimple', subject);
-  if (isOverregularized || (forms.size === 1 && forms.has('participle'))) {
+  if (hasForm(head, 'gerund')) {
+    return {
+      note: 'An -ing form cannot be the only verb.',
+      edits: changeTense(group, 'presentSimple'),
+    };
+  }
+  if (head.verb?.isOverregularized || hasOnlyForm(head, 'participle')) {
+    const {lemma} = head.verb;
+    const pastForm = getFiniteForm(lemma, 'pastSimple', group.subject);
     return {
       note: `The past of “${lemma}” is “${pastForm}”.`,
       edits: [[head, pastForm]],
@@ -23,23 +54,20 @@ function checkHead({verbs: [head], subject}) {
   return null;
 }
 
-function checkBareGerund(group, practisedTense) {
-  const [head] = group.verbs;
-  return hasForm(head, 'gerund')
-    ? {
-        note: 'An -ing form cannot be the only verb.',
-        edits: changeTense(group, practisedTense),
-      }
-    : null;
-}
-
 function checkBaseForm(auxiliary, verb) {
+  if (verb.word === 'can') {
+    return {
+      note: `After “${auxiliary.word}”, use “be able to”, not “can”.`,
+      edits: [[verb, 'be able to']],
+    };
+  }
+  const {lemma} = verb.verb;
   if (verb.previous.word === 'to') {
     return {
       note: `After “${auxiliary.word}”, do not use “to”.`,
       edits: [
         [verb.previous, ''],
-        [verb, verb.verb.lemma],
+        [verb, lemma],
       ],
     };
   }
@@ -49,8 +77,8 @@ function checkBaseForm(auxiliary, verb) {
     return null;
   }
   return {
-    note: `After “${auxiliary.word}”, use the base form “${verb.verb.lemma}”.`,
-    edits: [[verb, verb.verb.lemma]],
+    note: `After “${auxiliary.word}”, use the base form “${lemma}”.`,
+    edits: [[verb, lemma]],
   };
 }
 
@@ -65,67 +93,71 @@ function checkParticiple(auxiliary, verb) {
   };
 }
 
+/** Whether "be" plus a bare verb was meant as active: "I am agree", not "I was promote". */
+function isActive(verb) {
+  const {lemma} = verb.verb;
+  return (
+    INTRANSITIVE_VERBS.has(lemma) || ACTIVE_VERBS.has(lemma) || hasObject(verb)
+  );
+}
+
 function checkAfterBe(auxiliary, verb, group) {
+  const {lemma} = verb.verb;
   if (hasForm(verb, 'gerund')) {
     return null;
   }
-  const isPerson = group.subject?.head.word !== 'it';
-  const isActive = !hasForm(verb, 'participle') && isPerson;
-  if (auxiliary === group.verbs[0] && isActive) {
+  const isFinite = auxiliary === group.verbs[0];
+  const isFalsePassive = EVENT_VERBS.has(lemma) && group.tense === 'pastSimple';
+  if (!isFalsePassive && (hasForm(verb, 'participle') || !isActive(verb))) {
+    return checkParticiple(auxiliary, verb);
+  }
+  if (!isFinite) {
+    const gerund = getGerund(lemma);
     return {
-      note: `Do not put “${auxiliary.word}” before “${verb.word}”.`,
-      edits: changeTense(group, group.tense),
+      note: `After “${auxiliary.word}”, use the -ing form “${gerund}”.`,
+      edits: [[verb, gerund]],
     };
   }
-  const {lemma} = verb.verb;
-  if (
-    auxiliary === group.verbs[0] &&
-    group.tense === 'pastSimple' &&
-    INTRANSITIVE_VERBS.has(lemma) &&
-    auxiliary.next === verb &&
-    !group.isInverted
-  ) {
-    return {
-      note: `Do not put “${auxiliary.word}” before “${verb.word}”.`,
-      edits: [
-        [auxiliary, ''],
-        [verb, getPastForm(lemma)],
-      ],
-    };
-  }
-  return checkParticiple(auxiliary, verb);
+  return {
+    note: `Do not put “${auxiliary.word}” before “${verb.word}”.`,
+    edits: replaceAuxiliary(group, group.tense),
+  };
+}
+
+/** "The work we did helped" has two clauses, not one malformed group. */
+function canEndClause(auxiliary, verb, {clauseType, subject}) {
+  return (
+    clauseType === 'relative' &&
+    !RELATIVE_PRONOUNS.has(subject?.head.word) &&
+    auxiliary.next === verb
+  );
 }
 
 function checkLink(auxiliary, verb, group) {
-  if (MODALS.has(auxiliary.word) || getLemma(auxiliary) === 'do') {
+  if (MODALS.has(auxiliary.word)) {
     return checkBaseForm(auxiliary, verb);
   }
-  return getLemma(auxiliary) === 'have'
-    ? checkParticiple(auxiliary, verb)
-    : checkAfterBe(auxiliary, verb, group);
+  if (canEndClause(auxiliary, verb, group)) {
+    return null;
+  }
+  switch (getLemma(auxiliary)) {
+    case 'do':
+      return checkBaseForm(auxiliary, verb);
+    case 'have':
+      return checkParticiple(auxiliary, verb);
+    default:
+      return checkAfterBe(auxiliary, verb, group);
+  }
 }
 
 /** Finds forms that are wrong in any tense: "goed", "have went", "will goes". */
 export function checkForms(group) {
   const {verbs} = group;
-  // "The work we did helped" has two clauses, not one malformed group.
-  const canEndClause =
-    group.clauseType === 'relative' &&
-    verbs.length > 1 &&
-    verbs[0].next === verbs[1];
   const problems = [
     checkHead(group),
-    checkBareGerund(group, 'presentSimple'),
     ...verbs
       .slice(1)
-      .map((verb, index) =>
-        canEndClause &&
-        index === 0 &&
-        !MODALS.has(verbs[0].word) &&
-        !/^(who|that|which)$/.test(group.subject?.head.word)
-          ? null
-          : checkLink(verbs[index], verb, group),
-      ),
+      .map((verb, index) => checkLink(verbs[index], verb, group)),
   ].filter(Boolean);
   return problems.length === 0
     ? null

@@ -1,43 +1,62 @@
 import {
+  BACKGROUND_VERBS,
   COMMENT_VERBS,
-  OCCUPATION_VERBS,
   PERFORMATIVE_VERBS,
   STATIVE_VERBS,
 } from '../lexicon/verbClasses.js';
 import {DETERMINERS} from '../lexicon/wordClasses.js';
-import {allowsSubjunctive} from '../parser/clauses.js';
+import {allowsSubjunctive, getClauseStart} from '../parser/clauses.js';
 import {getLemma, hasForm} from '../parser/tokens.js';
 import {checkAgreement} from './agreement.js';
 import {changeTense} from './conjugation.js';
 
-function isSpeakerComment(lemma, {subject}) {
+/** "I remember", "I apologise" and "I do agree" speak of now in any story. */
+function isSpeakerComment(group, lemma) {
+  const [head] = group.verbs;
+  const isEmphatic =
+    head.word === 'do' && hasForm(head.next, 'base') && !checkAgreement(group);
   return (
-    subject?.head.word === 'i' &&
-    (COMMENT_VERBS.has(lemma) || PERFORMATIVE_VERBS.has(lemma))
+    isEmphatic ||
+    (group.subject?.head.word === 'i' &&
+      (COMMENT_VERBS.has(lemma) || PERFORMATIVE_VERBS.has(lemma)))
   );
 }
 
 /** "You" and bare plurals state general truths: "clients pay late". */
 function hasGenericSubject({subject}) {
-  return (
-    subject === null ||
-    subject.head.word === 'you' ||
-    (!subject.isPronoun &&
-      subject.number === 'plural' &&
-      !DETERMINERS.has(subject.start.word))
-  );
+  if (subject === null || subject.head.word === 'you') {
+    return true;
+  }
+  const isBarePlural =
+    !subject.isPronoun &&
+    subject.number === 'plural' &&
+    !DETERMINERS.has(subject.start.word);
+  return isBarePlural && subject.head.previous.word !== 'of';
 }
 
-function isStoryClause({clauseType, previousGroup, nextGroup}) {
-  return (
-    clauseType === 'main' ||
-    (clauseType === 'time' &&
-      [previousGroup, nextGroup].some(group => group?.tense.startsWith('past')))
-  );
+/** Other clauses often hold a general truth: "because we sell software". */
+function isStoryClause(group) {
+  const {clauseType, previousGroup, nextGroup} = group;
+  if (clauseType === 'time') {
+    return [previousGroup, nextGroup].some(neighbour =>
+      neighbour?.tense.startsWith('past'),
+    );
+  }
+  const opener = getClauseStart(group).previous.word;
+  const isReason =
+    previousGroup && (opener === 'because' || opener === 'since');
+  return clauseType === 'main' && !isReason;
+}
+
+function isBackground({lastToken: {next}}, lemma) {
+  const isEvent =
+    next.word === 'to' || (lemma === 'speak' && next.word === 'with');
+  return BACKGROUND_VERBS.has(lemma) && !isEvent;
 }
 
 function isStoryEvent(group, lemma) {
   const [head] = group.verbs;
+  const isBase = hasForm(head, 'base');
   if (
     group.frame === 'present' ||
     group.frame === 'future' ||
@@ -46,7 +65,7 @@ function isStoryEvent(group, lemma) {
     return false;
   }
   // "She send" is wrong in either tense, and the story makes past the likely aim.
-  if (hasForm(head, 'base') && checkAgreement(group)) {
+  if (isBase && checkAgreement(group)) {
     return group.clauseType !== 'condition';
   }
   if (
@@ -56,21 +75,20 @@ function isStoryEvent(group, lemma) {
   ) {
     return false;
   }
-  const isNextEvent =
-    group.times.get('sequence') === 'leading' ||
-    group.conjunct?.tense === 'pastSimple';
+  const followsThen = group.times.get('sequence') === 'leading';
   if (STATIVE_VERBS.has(lemma) || getLemma(head) === 'be') {
-    return lemma === 'have' && group.times.get('sequence') === 'leading';
+    return lemma === 'have' && followsThen;
   }
+  const continuesPastVerb = group.conjunct?.tense === 'pastSimple';
   return (
-    isNextEvent ||
-    (hasForm(head, 'base') &&
-      (!OCCUPATION_VERBS.has(lemma) || group.frame === 'past'))
+    followsThen ||
+    (isBase && (continuesPastVerb || !isBackground(group, lemma)))
   );
 }
 
 function hasFinishedTime(group, lemma) {
   const position = group.times.get('past');
+  // The time may belong to the object: "I like the talk last week".
   const isOpinion =
     STATIVE_VERBS.has(lemma) && lemma !== 'be' && lemma !== 'have';
   return (
@@ -79,27 +97,32 @@ function hasFinishedTime(group, lemma) {
   );
 }
 
+function needsPast(group, lemma) {
+  switch (group.tense) {
+    case 'presentSimple':
+      return hasFinishedTime(group, lemma) || isStoryEvent(group, lemma);
+    case 'presentPerfect':
+      return hasFinishedTime(group, lemma);
+    default:
+      return hasForm(group.verbs[0], 'gerund') && isStoryEvent(group, lemma);
+  }
+}
+
 /** Finds a present verb for a finished event: "yesterday I call the client". */
 export function checkPastSimple(group) {
-  const lemma = getLemma(group.verbs.at(-1));
-  if (isSpeakerComment(lemma, group) || allowsSubjunctive(group)) {
+  const {verbs} = group;
+  const lemma = getLemma(verbs.at(-1));
+  if (
+    isSpeakerComment(group, lemma) ||
+    allowsSubjunctive(group) ||
+    !needsPast(group, lemma)
+  ) {
     return null;
   }
-  const isPresent = group.tense === 'presentSimple';
-  const isBareGerund = hasForm(group.verbs[0], 'gerund');
-  const needsPast =
-    ((isPresent || group.tense === 'presentPerfect') &&
-      hasFinishedTime(group, lemma)) ||
-    ((isPresent || isBareGerund) && isStoryEvent(group, lemma));
-  if (!needsPast) {
-    return null;
-  }
+  // Spoken "see" plus -ed is transcribed as the verb "seed".
+  const isSeed = lemma === 'seed' && verbs.length === 1;
   return {
     note: 'This is finished, so use the past simple.',
-    // Spoken "see" + "-ed" is transcribed as the verb "seed".
-    edits:
-      lemma === 'seed' && group.verbs.length === 1
-        ? [[group.verbs[0], 'saw']]
-        : changeTense(group, 'pastSimple'),
+    edits: isSeed ? [[verbs[0], 'saw']] : changeTense(group, 'pastSimple'),
   };
 }
