@@ -28,7 +28,7 @@ export function createFakeSpeechRecognizer() {
     requestPermission: async () => permission,
     deleteRecording: async uri => deletedRecordingUris.push(uri),
 
-    async startListening({onTranscript, onLevel}) {
+    async startListening({onStart, onTranscript, onLevel}) {
       const result = new Promise(resolve => {
         activeSession = {
           resolve,
@@ -39,6 +39,7 @@ export function createFakeSpeechRecognizer() {
         };
       });
       listeningStore.setState({isListening: true});
+      onStart?.();
       return {result, stop: () => endSession(), abort: () => endSession()};
     },
 

@@ -1,3 +1,3 @@
-export const FluencyLabScreen = () => null;
-export const FluencySessionScreen = () => null;
-export const FluencyResultScreen = () => null;
+export {default as FluencyLabScreen} from './FluencyLabScreen.js';
+export {default as FluencyResultScreen} from './FluencyResultScreen.js';
+export {default as FluencySessionScreen} from './FluencySessionScreen.js';

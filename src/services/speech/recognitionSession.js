@@ -1,101 +1,126 @@
 import {ExpoSpeechRecognitionModule as nativeModule} from 'expo-speech-recognition';
 import {restorePlaybackMode} from '../audioSession.js';
+import {startNativeRun} from './nativeRun.js';
+import {LOCALE, isLegacyAndroid} from './onDeviceModel.js';
+import {createRestartPolicy} from './restartPolicy.js';
 
-// Some recognisers never emit "end" after stop() or abort().
-const END_TIMEOUT_MS = 3000;
-const MAX_VOLUME = 10;
+// One name, so that a recording left by a killed app is overwritten by the next.
+const RECORDING_FILE_NAME = 'speak-attempt.wav';
+// A persisted recording makes Android's session segmented, so that a final
+// result does not end it. These timeouts end an utterance on every platform.
+const FIRST_WORD_TIMEOUT_MS = 10 * 1000;
+const NEXT_WORD_TIMEOUT_MS = 3000;
 
-const STATUS_BY_ERROR_CODE = {
-  'no-speech': 'silent',
-  'speech-timeout': 'silent',
-  'not-allowed': 'denied',
-  network: 'offline',
-  'service-not-allowed': 'unavailable',
-  'language-not-supported': 'unavailable',
-  interrupted: 'interrupted',
-  'audio-capture': 'interrupted',
-};
+const joinTexts = (...texts) => texts.filter(Boolean).join(' ');
 
-const joinSegments = segments => segments.join(' ').replace(/\s+/g, ' ').trim();
-
-/**
- * Runs the native recogniser from start() to its "end" event. result resolves to
- * {status, transcript, recordingUri}; status is "heard" if there is a transcript.
- */
-export function startRecognitionSession(
-  nativeOptions,
-  {onTranscript, onLevel},
-) {
-  const finalSegments = [];
-  let interimSegment = '';
-  let errorStatus = null;
+/** Chains native runs into one session; see startListening for the options. */
+export function createRecognitionSession({
+  isContinuous = false,
+  keepsRecording = false,
+  isOnline,
+  onStart,
+  onTranscript,
+  onLevel,
+}) {
+  const getNextStep = createRestartPolicy({isContinuous, isOnline});
+  let transcript = '';
   let recordingUri = null;
-  let isStopping = false;
-  let hasEnded = false;
-  let endTimer;
-  let resolveResult;
-  const result = new Promise(resolve => {
-    resolveResult = resolve;
-  });
+  let hasStarted = false;
+  let isEndRequested = false;
+  // The native run or the retry delay in progress, as {stop, abort}.
+  let activeTask = null;
+  let silenceTimer;
 
-  // Android can end without a final result, so the last interim one counts.
-  const getTranscript = () => joinSegments([...finalSegments, interimSegment]);
+  function requestEnd(methodName) {
+    isEndRequested = true;
+    activeTask?.[methodName]();
+  }
 
-  function handleResult({isFinal, results}) {
-    interimSegment = results[0]?.transcript || interimSegment;
-    if (isFinal) {
-      finalSegments.push(interimSegment);
-      interimSegment = '';
+  function restartSilenceTimer(timeoutMs) {
+    clearTimeout(silenceTimer);
+    if (!isContinuous) {
+      silenceTimer = setTimeout(() => requestEnd('stop'), timeoutMs);
     }
-    onTranscript?.(getTranscript());
   }
 
-  function handleError({error}) {
-    // Android answers stop() with a "client" error when nothing was said.
-    const fallbackStatus = isStopping ? 'silent' : 'failed';
-    errorStatus = STATUS_BY_ERROR_CODE[error] ?? fallbackStatus;
+  function handleRunStart() {
+    restartSilenceTimer(FIRST_WORD_TIMEOUT_MS);
+    if (!hasStarted) {
+      hasStarted = true;
+      onStart?.();
+    }
   }
 
-  async function handleEnd() {
-    hasEnded = true;
-    clearTimeout(endTimer);
-    subscriptions.forEach(subscription => subscription.remove());
-    await restorePlaybackMode();
-    const transcript = getTranscript();
-    const isHeard = transcript !== '' && errorStatus !== 'interrupted';
-    resolveResult({
-      status: isHeard ? 'heard' : (errorStatus ?? 'silent'),
-      transcript,
-      recordingUri,
+  async function runRecognizer(isOnDevice) {
+    const earlierTranscript = transcript;
+    const startTime = Date.now();
+    const nativeOptions = {
+      lang: LOCALE,
+      interimResults: true,
+      continuous: isContinuous && !isLegacyAndroid(),
+      requiresOnDeviceRecognition: isOnDevice,
+      volumeChangeEventOptions: {enabled: true},
+      recordingOptions: {
+        persist: keepsRecording && nativeModule.supportsRecording(),
+        outputFileName: RECORDING_FILE_NAME,
+      },
+    };
+    activeTask = startNativeRun(nativeOptions, {
+      onStart: handleRunStart,
+      onLevel: level => onLevel?.(level),
+      onTranscript(runTranscript) {
+        const nextTranscript = joinTexts(earlierTranscript, runTranscript);
+        if (nextTranscript !== transcript) {
+          transcript = nextTranscript;
+          restartSilenceTimer(NEXT_WORD_TIMEOUT_MS);
+          onTranscript?.(transcript);
+        }
+      },
+    });
+    const run = await activeTask.result;
+    clearTimeout(silenceTimer);
+    recordingUri = run.recordingUri ?? recordingUri;
+    return {...run, isOnDevice, durationMs: Date.now() - startTime};
+  }
+
+  function waitBeforeRetry(delayMs) {
+    return new Promise(resolve => {
+      const timer = setTimeout(resolve, delayMs);
+      const cancelDelay = () => {
+        clearTimeout(timer);
+        resolve();
+      };
+      activeTask = {stop: cancelDelay, abort: cancelDelay};
     });
   }
 
-  const subscriptions = Object.entries({
-    result: handleResult,
-    error: handleError,
-    end: handleEnd,
-    audioend: ({uri}) => {
-      recordingUri = uri;
-    },
-    volumechange: ({value}) =>
-      onLevel?.(Math.min(1, Math.max(0, value / MAX_VOLUME))),
-  }).map(([eventName, listener]) =>
-    nativeModule.addListener(eventName, listener),
-  );
-
-  function requestEnd(endNativeSession) {
-    if (!hasEnded) {
-      isStopping = true;
-      clearTimeout(endTimer);
-      endTimer = setTimeout(handleEnd, END_TIMEOUT_MS);
-      endNativeSession();
+  /** Resolves to the status of the session. */
+  async function runUntilEnd(prefersOnDevice) {
+    let step = {isOnDevice: prefersOnDevice};
+    let run;
+    while (!isEndRequested) {
+      run = await runRecognizer(step.isOnDevice);
+      if (isEndRequested) {
+        break;
+      }
+      step = getNextStep(run, {hasHeardSpeech: transcript !== ''});
+      if (step.status) {
+        return step.status;
+      }
+      if (step.delayMs > 0) {
+        await waitBeforeRetry(step.delayMs);
+      }
     }
+    return transcript === '' ? (run?.errorStatus ?? 'silent') : 'heard';
   }
 
-  nativeModule.start(nativeOptions);
   return {
-    result,
-    stop: () => requestEnd(() => nativeModule.stop()),
-    abort: () => requestEnd(() => nativeModule.abort()),
+    async listen(prefersOnDevice) {
+      const status = await runUntilEnd(prefersOnDevice);
+      await restorePlaybackMode();
+      return {status, transcript, recordingUri};
+    },
+    stop: () => requestEnd('stop'),
+    abort: () => requestEnd('abort'),
   };
 }

@@ -1,61 +1,57 @@
 import {ExpoSpeechRecognitionModule as nativeModule} from 'expo-speech-recognition';
-import {Platform} from 'react-native';
 import {deleteTemporaryFile} from '../../../modules/temporary-file/index.js';
-import {startRecognitionSession} from './recognitionSession.js';
+import {getModelState, requestModelDownload} from './onDeviceModel.js';
+import {createRecognitionSession} from './recognitionSession.js';
 
-const LOCALE = 'en-US';
-// One name, so that a recording left by a killed app is overwritten by the next.
-const RECORDING_FILE_NAME = 'speak-attempt.wav';
+/** Resolves to "granted", "denied" or "undetermined", for microphone and speech together. */
+async function getPermission() {
+  return (await nativeModule.getPermissionsAsync()).status;
+}
 
-async function hasOnDeviceModel() {
-  if (!nativeModule.supportsOnDeviceRecognition()) {
-    return false;
-  }
-  if (Platform.OS === 'ios') {
-    return true;
-  }
-  // The query rejects when the on-device service is missing or busy.
-  return nativeModule.getSupportedLocales({}).then(
-    ({installedLocales}) => installedLocales.includes(LOCALE),
-    () => false,
-  );
+async function requestPermission() {
+  // A request can pause the Android activity, which looks like backgrounding.
+  return (await getPermission()) === 'granted'
+    ? 'granted'
+    : (await nativeModule.requestPermissionsAsync()).status;
 }
 
 export function createSpeechRecognizer() {
-  let lastResult = Promise.resolve();
+  let lastResult = null;
+  let hasRequestedDownload = false;
+
+  async function runSession(session, isOnline) {
+    // Native events carry no session id, so sessions must not overlap.
+    await Promise.allSettled([lastResult]);
+    const modelState = await getModelState();
+    const result = await session.listen(
+      modelState === 'installed' || modelState === 'unknown',
+    );
+    // The download opens a system dialog, which would interrupt a session.
+    if (modelState === 'downloadable' && isOnline() && !hasRequestedDownload) {
+      hasRequestedDownload = true;
+      requestModelDownload();
+    }
+    return result;
+  }
 
   return {
-    /** Resolves to "granted", "denied" or "undetermined", for microphone and speech together. */
-    async getPermission() {
-      return (await nativeModule.getPermissionsAsync()).status;
-    },
-
-    async requestPermission() {
-      return (await nativeModule.requestPermissionsAsync()).status;
-    },
-
-    /** Resolves to {result, stop, abort} for one utterance; see startRecognitionSession. */
-    async startListening({keepsRecording = false, onTranscript, onLevel}) {
-      // Native events carry no session id, so sessions must not overlap.
-      await lastResult;
-      const nativeOptions = {
-        lang: LOCALE,
-        interimResults: true,
-        requiresOnDeviceRecognition: await hasOnDeviceModel(),
-        volumeChangeEventOptions: {enabled: true},
-        recordingOptions: {
-          persist: keepsRecording && nativeModule.supportsRecording(),
-          outputFileName: RECORDING_FILE_NAME,
-        },
-      };
-      const session = startRecognitionSession(nativeOptions, {
-        onTranscript,
-        onLevel,
-      });
-      lastResult = session.result;
-      return session;
-    },
-
+    getPermission,
+    requestPermission,
     deleteRecording: deleteTemporaryFile,
+
+    /**
+     * Listens to one utterance or, with isContinuous, until stop() or abort().
+     * options also has keepsRecording, isOnline(), onStart(), onTranscript(text)
+     * and onLevel(0 to 1). Resolves to {result, stop, abort}.
+     *
+     * result resolves to {status, transcript, recordingUri}. status is "heard",
+     * "silent", "denied", "offline", "unavailable", "interrupted" or "failed";
+     * transcript holds what was said before the end, whatever the status.
+     */
+    async startListening(options) {
+      const session = createRecognitionSession(options);
+      lastResult = runSession(session, options.isOnline);
+      return {result: lastResult, stop: session.stop, abort: session.abort};
+    },
   };
 }
