@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import lesson from '../../content/lessons/finance/a2-1.json' with {type: 'json'};
 import {pressButton, pressControl} from './support/pageActions.js';
 import {startPreviewBrowser} from './support/previewBrowser.js';
-import {getLessons} from '../../src/course/catalog.js';
-
-const lesson = getLessons('finance').find(({level}) => level === 'A2');
 
 let previewBrowser;
 
@@ -32,7 +30,7 @@ test('a purchase from a locked lesson opens that lesson', async () => {
   const {page, consoleErrors} = await buyProFromLockedLesson();
 
   await page
-    .getByText(lesson.wordTexts[0], {exact: true})
+    .getByText(lesson.words[0].text, {exact: true})
     .filter({visible: true})
     .first()
     .waitFor();

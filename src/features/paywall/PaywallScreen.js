@@ -13,13 +13,14 @@ import PlanPicker from './PlanPicker.js';
 import PurchaseFooter from './PurchaseFooter.js';
 import PurchaseSuccess from './PurchaseSuccess.js';
 import {useBillingActions} from './useBillingActions.js';
+import {useEntitlementCheck} from './useEntitlementCheck.js';
 import {useOffers} from './useOffers.js';
 
 const UNPRICED_OFFERS = Object.values(PRODUCTS);
 
 const HEADLINES = {
   pro: 'Get ready for every conversation at work',
-  proAI: 'Practice with your own AI coach',
+  proAI: 'Practice real situations with an AI coach',
 };
 
 function findOffer(offers, {tier, period}) {
@@ -39,7 +40,7 @@ const PaywallScreen = ({route}) => {
   const {requiredTier = 'pro', destination} = route.params ?? {};
   const tier = useTier();
   const period = useAppStore(state => state.entitlement?.period);
-  const [initialTier] = useState(tier);
+  const [lowestTier, setLowestTier] = useState(tier);
   const [selectedPlan, setSelectedPlan] = useState({
     tier: 'proAI',
     period: period ?? 'year',
@@ -48,6 +49,8 @@ const PaywallScreen = ({route}) => {
   const billingActions = useBillingActions();
   const {activeAction, notice, restorePurchases} = billingActions;
   const scrollRef = useRef(null);
+  // The coach server can know of an expiry before the cache does.
+  useEntitlementCheck();
 
   useEffect(() => {
     if (notice) {
@@ -55,8 +58,12 @@ const PaywallScreen = ({route}) => {
     }
   }, [notice]);
 
+  if (compareTiers(tier, lowestTier) < 0) {
+    setLowestTier(tier);
+  }
+
   // A purchase, a restore and an approved payment all raise the tier.
-  if (compareTiers(tier, initialTier) > 0) {
+  if (compareTiers(tier, lowestTier) > 0) {
     const isDestinationUnlocked = compareTiers(tier, requiredTier) >= 0;
     return (
       <PurchaseSuccess

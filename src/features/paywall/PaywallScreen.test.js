@@ -196,6 +196,19 @@ test('a downgrade keeps Pro + AI until the renewal', async () => {
   expect((await readStoredState()).entitlement.tier).toBe('proAI');
 });
 
+test('a plan that expired since the last check can be bought again', async () => {
+  // Without store updates, only opening the Paywall reveals the expiry.
+  jest.spyOn(services.billing, 'subscribeToUpdates').mockReturnValue(() => {});
+  const {user, pressButton} = await renderApp({services, tier: 'proAI'});
+  await services.billing.expireSubscription();
+  await user.press(screen.getByRole('tab', {name: 'Settings'}));
+  await pressButton('Change plan');
+
+  await pressButton('Get Pro + AI');
+
+  expect(screen.getByText('Welcome to Pro + AI')).toBeOnTheScreen();
+});
+
 test('Terms opens from the Paywall', async () => {
   const {pressButton} = await openFromLockedLesson();
 

@@ -1,8 +1,7 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useServices} from '../../services/ServicesContext.js';
-import {useIsOnline} from '../../services/useIsOnline.js';
-import {useAppStore} from '../../store/StoreContext.js';
+import {useEntitlementCheck} from './useEntitlementCheck.js';
 
 // Retries a failed check, and keeps the cache fresh in an app that stays open.
 const RECHECK_INTERVAL_MS = 15 * 60 * 1000;
@@ -10,20 +9,9 @@ const RECHECK_INTERVAL_MS = 15 * 60 * 1000;
 /** Checks the entitlement at launch, on reconnect, on foreground and on store updates. */
 export function useEntitlementSync() {
   const {billing} = useServices();
-  const isOnline = useIsOnline();
-  const checkEntitlement = useAppStore(state => state.checkEntitlement);
+  const runCheck = useEntitlementCheck();
 
   useEffect(() => {
-    // Offline, the stores answer from their own caches, which proves nothing new.
-    if (!isOnline) {
-      return;
-    }
-    const runCheck = () =>
-      checkEntitlement(billing).catch(error =>
-        console.warn(`checkEntitlement failed: ${error.message}`),
-      );
-
-    runCheck();
     const timer = setInterval(runCheck, RECHECK_INTERVAL_MS);
     const unsubscribeFromStore = billing.subscribeToUpdates(runCheck);
     const appStateSubscription = AppState.addEventListener(
@@ -35,5 +23,5 @@ export function useEntitlementSync() {
       unsubscribeFromStore();
       appStateSubscription.remove();
     };
-  }, [billing, checkEntitlement, isOnline]);
+  }, [billing, runCheck]);
 }

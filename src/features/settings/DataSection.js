@@ -39,7 +39,6 @@ const DataSection = () => {
             color="orange"
             title="Stop sharing with the AI coach"
             subtitle={`Your chats and calls go to ${providerName}`}
-            trailing={null}
             onPress={withdrawConsent}
           />
         )}

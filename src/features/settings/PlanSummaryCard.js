@@ -62,6 +62,7 @@ const PlanSummaryCard = () => {
       <AppText color="onInverseSecondary">{detail}</AppText>
       <Button
         label={actionLabel}
+        style={styles.action}
         onPress={() => navigation.navigate(ROUTES.paywall, {requiredTier})}
       />
     </Card>
@@ -72,6 +73,7 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     card: {backgroundColor: colors.surfaceInverse},
     texts: {flex: 1},
+    action: {boxShadow: 'none'},
     tag: {paddingVertical: spacing.xs},
   }),
 );
