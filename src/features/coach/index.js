@@ -1,4 +1,4 @@
-export const CaseBriefScreen = () => null;
-export const CoachChatScreen = () => null;
-export const CoachCallScreen = () => null;
-export const CoachResultScreen = () => null;
+export {default as CaseBriefScreen} from './CaseBriefScreen.js';
+export {default as CoachCallScreen} from './CoachCallScreen.js';
+export {default as CoachChatScreen} from './CoachChatScreen.js';
+export {default as CoachResultScreen} from './CoachResultScreen.js';

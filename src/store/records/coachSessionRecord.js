@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {dateTimeSchema} from './commonSchemas.js';
+import {countSchema, dateTimeSchema} from './commonSchemas.js';
 
 export const coachSessionSchema = z.object({
   id: z.string(),
@@ -12,10 +12,17 @@ export const coachSessionSchema = z.object({
       at: dateTimeSchema,
     }),
   ),
+  draftText: z.string().default(''),
+  retryCount: countSchema.default(0),
+  // The learner left the chat and can continue it without a retry.
+  isPaused: z.boolean().default(false),
+  // Set when the conversation ends, which is before the score arrives.
+  endReason: z.string().nullable().default(null),
   score: z.int().min(0).max(100).nullable(),
   corrections: z.array(
     z.object({original: z.string(), corrected: z.string(), note: z.string()}),
   ),
+  goalReached: z.boolean().default(false),
   secondsUsed: z.number().nonnegative(),
   finishedAt: dateTimeSchema.nullable(),
 });

@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import {StyleSheet} from 'react-native';
+import AppText from '../../../components/AppText.js';
+import Button from '../../../components/Button.js';
+import Footer from '../../../components/Footer.js';
+import Row from '../../../components/Row.js';
+import {useAnnouncement} from '../../../components/useAnnouncement.js';
+import {useIsOnline} from '../../../services/useIsOnline.js';
+import {spacing} from '../../../theme/index.js';
+import {getRetryMessage} from '../getRetryMessage.js';
+import ProblemNotice, {OFFLINE_PROBLEM} from '../ProblemNotice.js';
+import CallControls from './CallControls.js';
+
+function getHintText({hint, turnMode}) {
+  if (hint === 'utteranceTooLong') {
+    return 'One turn can be up to a minute long.';
+  }
+  if (hint === 'noSpeech') {
+    return turnMode === 'autoTurn'
+      ? 'We didn’t hear you. Please say it again.'
+      : 'Hold the button while you speak.';
+  }
+  return null;
+}
+
+const CallFooter = ({call, session, controller}) => {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const hintText = getHintText(call);
+  useAnnouncement(call.phase === 'recording' ? null : hintText);
+
+  if (call.phase === 'failed') {
+    const retryProps = session.state === 'failed' && {
+      message: getRetryMessage(session, 'call'),
+    };
+    return (
+      <Footer background="surfaceInverse" style={styles.failure}>
+        <ProblemNotice
+          problem={isOnline ? call.problem : OFFLINE_PROBLEM}
+          mode="call"
+          {...retryProps}
+        />
+        <Row>
+          <Button
+            label="Close"
+            variant="surface"
+            onPress={() => navigation.isFocused() && navigation.goBack()}
+            style={styles.button}
+          />
+          <Button
+            label="Retry"
+            icon={Phone}
+            isDisabled={!isOnline}
+            onPress={controller.retryCall}
+            style={styles.button}
+          />
+        </Row>
+      </Footer>
+    );
+  }
+
+  return (
+    <Footer background="surfaceInverse">
+      {call.problem && (
+        <ProblemNotice problem={call.problem} onRetry={controller.retryCall} />
+      )}
+      {hintText && (
+        <AppText variant="label" color="accent" isCentered>
+          {hintText}
+        </AppText>
+      )}
+      <CallControls call={call} controller={controller} />
+    </Footer>
+  );
+};
+
+const styles = StyleSheet.create({
+  failure: {gap: spacing.md},
+  button: {flex: 1},
+});
+
+export default CallFooter;

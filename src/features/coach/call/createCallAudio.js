@@ -1,0 +1,59 @@
+function createClip(clipIndex, {mimeType, audioBase64}) {
+  return {
+    id: `coachReply.${clipIndex}`,
+    getSource: () => ({uri: `data:${mimeType};base64,${audioBase64}`}),
+  };
+}
+
+/** Half-duplex audio for a call: a clip plays only after the capture has stopped. */
+export function createCallAudio(
+  {microphone, audioPlayer},
+  {onFrame, onCaptureFailure, onPlaybackEnd},
+) {
+  let captureStop = Promise.resolve();
+  let waitingClips = [];
+  let clipCount = 0;
+  let unsubscribeFromPlayback = null;
+
+  function checkPlaybackEnd() {
+    const isIdle = audioPlayer.playbackStore.getState().clipId === null;
+    if (isIdle && waitingClips.length === 0) {
+      onPlaybackEnd();
+    }
+  }
+
+  function enqueueWaitingClips() {
+    if (waitingClips.length > 0) {
+      waitingClips.splice(0).forEach(audioPlayer.enqueue);
+      // A clip that cannot be played never changes the playback state.
+      checkPlaybackEnd();
+    }
+  }
+
+  return {
+    startCapture() {
+      microphone
+        .startCapture({onFrame, onStall: onCaptureFailure})
+        .catch(onCaptureFailure);
+    },
+
+    stopCapture() {
+      captureStop = microphone.stopCapture();
+    },
+
+    playSegment(segment) {
+      unsubscribeFromPlayback ??=
+        audioPlayer.playbackStore.subscribe(checkPlaybackEnd);
+      clipCount += 1;
+      waitingClips.push(createClip(clipCount, segment));
+      captureStop.then(enqueueWaitingClips, onCaptureFailure);
+    },
+
+    stopPlayback() {
+      unsubscribeFromPlayback?.();
+      unsubscribeFromPlayback = null;
+      waitingClips = [];
+      audioPlayer.stop();
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import {
+  CALL_QUERY,
+  CHAT_QUERY,
+  holdToTalk,
+  openCase,
+  sendMessage,
+  setDevServerState,
+  speakTurn,
+  startSession,
+  waitForText,
+} from '../support/coachActions.js';
+import {enterText, pressButton} from '../support/pageActions.js';
+
+async function startChat(page) {
+  await startSession(page);
+  await waitForText(page, 'Turn 1 of 12');
+}
+
+async function playChat(page) {
+  await startChat(page);
+  await sendMessage(
+    page,
+    'No. The hotel is too much expensive for our budget.',
+  );
+  await sendMessage(page, 'We need save money. The flights cost $900.');
+}
+
+async function sendWithFault(page, coachUrl, simulation) {
+  await startChat(page);
+  await setDevServerState(page, coachUrl, 'simulation', simulation);
+  await enterText(page, 'Write your reply', 'No, the cost is very high.');
+  await pressButton(page, 'Send');
+}
+
+async function playCall(page) {
+  await startSession(page);
+  await speakTurn(page);
+}
+
+const createChatScene = (name, prepare, query) => ({
+  name: `coach-${name}`,
+  query: {...CHAT_QUERY, ...query},
+  prepare,
+});
+const createCallScene = (name, prepare, query) =>
+  createChatScene(name, prepare, {...CALL_QUERY, ...query});
+
+export const scenes = [
+  createChatScene('brief-chat', openCase),
+  createCallScene('brief-call', openCase),
+  createChatScene('brief-upsell', openCase, {tier: 'pro'}),
+  createChatScene('brief-offline', openCase, {network: 'offline'}),
+  createChatScene('brief-consent', async page => {
+    await openCase(page);
+    await pressButton(page, 'Start');
+  }),
+  createChatScene('brief-limit', async (page, {coachUrl}) => {
+    await setDevServerState(page, coachUrl, 'usage', {chatsUsed: 40});
+    await openCase(page);
+    await waitForText(page, 'You used all your chats');
+  }),
+  createCallScene('brief-microphone-denied', startSession, {
+    permission: 'denied',
+  }),
+  createChatScene('brief-failed', async page => {
+    await playChat(page);
+    await page.reload();
+    await openCase(page);
+    await waitForText(page, 'Your chat stopped');
+  }),
+  createChatScene('chat-connecting', async (page, {coachUrl}) => {
+    await setDevServerState(page, coachUrl, 'simulation', {delayMs: 12000});
+    await startSession(page);
+  }),
+  createChatScene('chat', playChat),
+  createChatScene('chat-slow', async (page, {coachUrl}) => {
+    await sendWithFault(page, coachUrl, {delayMs: 30000});
+    await waitForText(page, 'Still connecting…');
+  }),
+  createChatScene('chat-failed', async (page, {coachUrl}) => {
+    await sendWithFault(page, coachUrl, {isRefusing: true});
+    await waitForText(page, 'Your coach can’t answer now');
+  }),
+  createChatScene('chat-case', async page => {
+    await playChat(page);
+    await pressButton(page, 'Show the case');
+  }),
+  createChatScene('chat-report', async page => {
+    await startChat(page);
+    await pressButton(page, 'Report this message');
+  }),
+  createChatScene('chat-unsent', async page => {
+    await startChat(page);
+    await enterText(page, 'Write your reply', 'We can find a cheap hotel.');
+    await pressButton(page, 'End');
+  }),
+  createCallScene('call-connecting', async (page, {coachUrl}) => {
+    await setDevServerState(page, coachUrl, 'simulation', {delayMs: 12000});
+    await startSession(page);
+  }),
+  createCallScene('call', playCall),
+  createCallScene('call-last-minute', async (page, {coachUrl}) => {
+    await setDevServerState(page, coachUrl, 'usage', {minutesUsed: 59});
+    await playCall(page);
+    await holdToTalk(page);
+  }),
+  createCallScene('call-failed', async (page, {coachUrl}) => {
+    await playCall(page);
+    await setDevServerState(page, coachUrl, 'simulation', {isDropping: true});
+    await waitForText(page, 'We can’t reach your coach');
+  }),
+  createChatScene('result-scoring', async (page, {coachUrl}) => {
+    await playChat(page);
+    await setDevServerState(page, coachUrl, 'simulation', {delayMs: 12000});
+    await pressButton(page, 'End');
+  }),
+  createChatScene('result-scoring-failed', async (page, {coachUrl}) => {
+    await playChat(page);
+    await setDevServerState(page, coachUrl, 'simulation', {
+      isEvaluationFailing: true,
+    });
+    await pressButton(page, 'End');
+    await waitForText(page, 'No score yet');
+  }),
+  createChatScene('result', async page => {
+    await playChat(page);
+    await pressButton(page, 'End');
+    await waitForText(page, 'You reached your goal');
+  }),
+  createChatScene('result-no-corrections', async page => {
+    await startChat(page);
+    await sendMessage(
+      page,
+      'Thanks for asking. We spend more than the budget.',
+    );
+    await pressButton(page, 'End');
+    await waitForText(page, 'No corrections');
+    await pressButton(page, /^Your chat with/);
+  }),
+];
