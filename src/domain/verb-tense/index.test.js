@@ -87,7 +87,7 @@ test('does not load the language model on import', () => {
 
 describe('for any transcript', () => {
   const WORDS = `I he we it you they the my team report Will not never um and if
-    when to go goes went goed gone going work seen be am is was been have has
+    when to go goes went goed gone going work seen put be am is was been have has
     had do does did will would can don't isn't won't I'm I'll he's we'd go'll
     would've cannot yesterday tomorrow since 2020 sorry like constructor İ 🙂`.split(
     /\s+/,

@@ -29,7 +29,7 @@ export const PERFORMATIVE_VERBS = createWordSet(
 export const STATIVE_VERBS = new Set([
   ...COMMENT_VERBS,
   ...createWordSet(`be have like love hate enjoy prefer want need understand
-    feel seem own appreciate depend matter cost miss doubt mind care expect
+    feel seem own owe appreciate depend matter cost miss doubt mind care expect
     consist contain include tend deserve sound regret respect value`),
 ]);
 

@@ -8,7 +8,7 @@ import {
   isNoun,
   skipAdverbs,
 } from './tokens.js';
-import {isOnlyVerb, isUsuallyVerb} from './verbEvidence.js';
+import {isOnlyVerb, isUnambiguousVerb, isUsuallyVerb} from './verbEvidence.js';
 
 /** Can follow a modal whose verb is left out: "I will, depending on cost". */
 const POST_MODAL_WORDS = createWordSet(`thanks based given compared considering
@@ -22,6 +22,18 @@ const FOCUS_ADVERBS = createWordSet(
 /** As nouns these need an article, so after "have" they are verbs. */
 const COUNTABLE_ACTIONS = createWordSet(`change talk call visit move start check
   result increase decrease drop return use answer reply attempt offer end stay`);
+
+/** Nouns that a recogniser writes as two words. */
+const PHRASAL_NOUNS = new Set([
+  'back up',
+  'buy in',
+  'catch up',
+  'check in',
+  'follow up',
+  'kick off',
+  'sign off',
+  'stand up',
+]);
 
 /** Follow the verb "work" but rarely the noun. */
 const WORK_COMPLEMENTS = createWordSet(
@@ -65,6 +77,9 @@ function isBareVerbAfterHave(token, {auxiliary, isOperator}) {
   if (auxiliary.isClitic || followsAdverb || hasObject(token)) {
     return true;
   }
+  if (PHRASAL_NOUNS.has(`${word} ${next.word}`)) {
+    return hasObject(next);
+  }
   if (MASS_NOUNS.has(word)) {
     return word === 'work' && WORK_COMPLEMENTS.has(next.word);
   }
@@ -76,7 +91,9 @@ function isBareVerbAfterHave(token, {auxiliary, isOperator}) {
     isUsuallyVerb(token) ||
     COUNTABLE_ACTIONS.has(word) ||
     PARTICLES.has(next.word) ||
-    next.word === 'to'
+    isUnambiguousVerb(token) ||
+    // Before an infinitive it is a noun: "have code to review".
+    (next.word === 'to' && !hasForm(next.next, 'base'))
   );
 }
 

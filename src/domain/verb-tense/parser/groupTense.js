@@ -14,7 +14,7 @@ function isPastForm({verbs: [head], subject}, practisedTense) {
   // "I put" is either tense; "she put" is only past.
   return (
     hasForm(head, 'past') &&
-    (subject?.number === 'singular' || practisedTense === 'pastSimple')
+    (subject?.number === 'singular' || practisedTense !== 'presentSimple')
   );
 }
 

@@ -22,3 +22,9 @@ test.each(['if we [have] time I [would like] to talk'])(
     expect(reannotate(expected, 'conditional')).toBe(expected);
   },
 );
+
+test('takes a verb with an unchanged past form as past', () => {
+  const expected = 'if we [cut] prices we [would sell] more';
+
+  expect(reannotate(expected, 'conditional')).toBe(expected);
+});

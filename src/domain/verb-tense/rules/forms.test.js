@@ -54,6 +54,8 @@ test.each([
 test.each([
   'I have access to the server',
   'we have limited time',
+  'I have code to review',
+  'we have stand up meetings',
   'the tools we have work well',
 ])('leaves a noun after have: %s', expected => {
   expect(reannotate(expected, 'presentPerfect')).toBe(expected);
