@@ -8,6 +8,7 @@ import {createCaseCatalog} from './caseCatalog.js';
 import {startInterval, systemClock} from './clock.js';
 import {CoachError} from './CoachError.js';
 import {reportError, sendError} from './errorHandling.js';
+import {AccessLogController, LOG_SERIALIZERS} from './logging.js';
 import {addCallRoutes} from './routes/callRoutes.js';
 import {addChatRoutes} from './routes/chatRoutes.js';
 import {createRequestGuards} from './routes/requestGuards.js';
@@ -26,12 +27,6 @@ const DEFAULT_RATE_LIMITS = {
 };
 
 const DEFAULT_LEASE_TIMING = {renewalIntervalMs: 3000, durationMs: 8000};
-
-// A URL can hold a ticket and an error's other properties can hold request data.
-const LOG_SERIALIZERS = {
-  req: request => ({method: request.method, route: request.routeOptions.url}),
-  err: ({name, code, message, stack}) => ({name, code, message, stack}),
-};
 
 function scheduleCleanup(app, {database, clock}) {
   let stopInterval;
@@ -64,6 +59,7 @@ export function buildServer({
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     trustProxy: trustedProxies,
     logger: {...logOptions, serializers: LOG_SERIALIZERS},
+    logController: new AccessLogController(),
     frameworkErrors: sendError,
     // Fastify's own 503 is not in the protocol's error format.
     return503OnClosing: false,

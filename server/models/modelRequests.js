@@ -2,6 +2,7 @@ import {ERROR_CODES} from '../../protocol/errorCodes.js';
 import {CoachError} from '../CoachError.js';
 
 const MAX_RESPONSE_BYTES = 16 * 1024 * 1024;
+const CLOSED_CONNECTION_CODES = ['UND_ERR_SOCKET', 'ECONNRESET', 'EPIPE'];
 
 export function createModelError(path, reason) {
   return new CoachError(
@@ -23,6 +24,18 @@ function createRequestInit({apiKey}, {body, sessionId}) {
       };
 }
 
+// A provider can close an idle keep-alive connection just as a request reuses it.
+async function fetchWithReconnect(url, requestInit) {
+  try {
+    return await fetch(url, requestInit);
+  } catch (error) {
+    if (!CLOSED_CONNECTION_CODES.includes(error.cause?.code)) {
+      throw error;
+    }
+    return fetch(url, requestInit);
+  }
+}
+
 /**
  * Posts `request.body` and yields the response's bytes. `request.timeoutMs`
  * covers the whole response. An error never quotes the response, because
@@ -40,7 +53,7 @@ export async function* streamModelResponse(endpoint, request) {
   }, timeoutMs);
 
   try {
-    const response = await fetch(`${endpoint.baseUrl}${path}`, {
+    const response = await fetchWithReconnect(`${endpoint.baseUrl}${path}`, {
       ...createRequestInit(endpoint, request),
       method: 'POST',
       // With these two, fetch does not copy the request body for a redirect.

@@ -1,4 +1,4 @@
-import {createHash, createHmac} from 'node:crypto';
+import {createHmac, hash} from 'node:crypto';
 import {LRUCache} from 'lru-cache';
 import {ERROR_CODES} from '../../protocol/errorCodes.js';
 import {PRODUCTS} from '../../protocol/products.js';
@@ -45,7 +45,7 @@ export function createPurchaseVerifier({
         `The server has no credentials for store ${proof.store}.`,
       );
     }
-    const tokenHash = createHash('sha256').update(proof.token).digest('base64');
+    const tokenHash = hash('sha256', proof.token, 'base64');
     return cache.fetch(`${proof.store}:${tokenHash}`, {context: proof});
   }
 

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {buildSpeech} from './support/audioBuilders.js';
 import {sendJson} from './support/mockHttpServer.js';
-import {buildWav, startMockProvider} from './support/mockProvider.js';
+import {
+  buildWav,
+  handleProviderRequest,
+  startMockProvider,
+} from './support/mockProvider.js';
 
 const OPTIONS = {sessionId: 'session-1', signal: new AbortController().signal};
 const UTTERANCE = {pcm: buildSpeech(0.25, 8000, 44100), sampleRate: 44100};
@@ -102,6 +106,23 @@ const OPERATIONS = [
   ['transcribeSpeech', UTTERANCE],
   ['synthesizeSpeech', SENTENCE],
 ];
+
+for (const [methodName, input] of OPERATIONS) {
+  test(`${methodName} is resent once when the connection closes before a response`, async context => {
+    const {speechModel, requests} = await startMockProvider(
+      context,
+      (request, response) =>
+        requests.length === 1
+          ? response.destroy()
+          : handleProviderRequest(request, response),
+    );
+
+    await speechModel[methodName](input, OPTIONS);
+
+    assert.equal(requests.length, 2);
+    assert.equal(requests[1].body.length, requests[0].body.length);
+  });
+}
 
 const FAILURES = [
   ['status 429', response => sendJson(response, 429, {}), /status 429/],
