@@ -1,11 +1,14 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useEffect, useRef, useState} from 'react';
 import {PRODUCTS} from '../../../protocol/products.js';
 import AppText from '../../components/AppText.js';
 import BackHeader from '../../components/BackHeader.js';
 import Button from '../../components/Button.js';
+import Illustration from '../../components/Illustration.js';
 import Notice from '../../components/Notice.js';
 import Screen from '../../components/Screen.js';
 import {compareTiers} from '../../domain/access.js';
+import {useServices} from '../../services/ServicesContext.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import {useTier} from '../../store/useTier.js';
 import OffersUnavailable from './OffersUnavailable.js';
@@ -38,6 +41,7 @@ function findClosestOffer(offers, plan) {
 
 const PaywallScreen = ({route}) => {
   const {requiredTier = 'pro', destination} = route.params ?? {};
+  const {isTablet} = useServices().device;
   const tier = useTier();
   const period = useAppStore(state => state.entitlement?.period);
   const [lowestTier, setLowestTier] = useState(tier);
@@ -110,11 +114,16 @@ const PaywallScreen = ({route}) => {
   );
 
   return (
-    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+    <Screen
+      header={header}
+      footer={footer}
+      scrollRef={scrollRef}
+      isCentered={isTablet}>
+      {isTablet && <Illustration icon={Sparkles} />}
       {notice ? (
         <Notice {...notice} />
       ) : (
-        <AppText variant="title" role="heading">
+        <AppText variant="title" role="heading" isCentered={isTablet}>
           {HEADLINES[requiredTier]}
         </AppText>
       )}
