@@ -22,17 +22,20 @@ const SessionRow = ({session, todayDate, onPress}) => {
   const {name, icon, color} = TENSES[session.tense];
   const {verbsCorrect, verbsTotal} = session;
   const title = `${name} · ${formatDay(session.at, todayDate)}`;
+  const score = verbsTotal === 0 ? '–' : `${verbsCorrect}/${verbsTotal}`;
+  const scoreLabel =
+    verbsTotal === 0 ? formatVerbScore(session) : `${score} verbs right`;
   const isPerfect = verbsTotal > 0 && verbsCorrect === verbsTotal;
   return (
     <ListItem
       title={title}
       subtitle={session.prompt}
       subtitleLineCount={1}
-      label={`${title}, ${formatVerbScore(session)}, ${session.prompt}`}
+      label={`${title}, ${session.prompt} ${scoreLabel}`}
       leading={<IconTile icon={icon} color={color} size={44} />}
       trailing={
         <Tag
-          label={verbsTotal === 0 ? '–' : `${verbsCorrect}/${verbsTotal}`}
+          label={score}
           background={isPerfect ? 'successContainer' : 'surfaceVariant'}
           color={isPerfect ? 'success' : 'textPrimary'}
         />
