@@ -15,7 +15,8 @@ function canBeOutsideGroup(head, subject) {
   const opensClause =
     previous === BOUNDARY ||
     CLAUSE_OPENERS.has(previous.word) ||
-    isVerb(previous);
+    isVerb(previous) ||
+    previous.word === 'as';
   const canBeName = head.word === 'will' && previous.word === 'colleague';
   return head.next.word !== 'not' && (canBeName || (opensClause && !subject));
 }

@@ -7,9 +7,9 @@ import {
 } from '../lexicon/wordClasses.js';
 import {isNoun} from './tokens.js';
 
-/** Determiners after which the form of the noun gives the number. */
+/** Not "a": it more often begins an object or a list item than a subject. */
 const DEFINITE_DETERMINERS = createWordSet(
-  'the a an my your his her its our their this these those each every another',
+  'the my your his her its our their this these those each every another',
 );
 
 /** Endings that do not show the number: logistics, marketing, status, basis. */

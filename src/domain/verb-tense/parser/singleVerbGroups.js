@@ -71,15 +71,15 @@ function isReducedPassive(head, subject) {
 
 /** Whether the subject has no other verb, as in "the repair finish early". */
 function isOnlyPredicate(head, subject) {
-  if (
-    !subject.startsClause ||
-    head.word === 'live' ||
-    head.next.word === 'of'
-  ) {
+  if (!subject.startsClause || head.next.word === 'of') {
     return false;
   }
   if (INDEFINITE_PRONOUNS.has(subject.head.word)) {
-    return getDefaultTag(head.word) !== 'ADJ' && head.word !== 'like';
+    return (
+      getDefaultTag(head.word) !== 'ADJ' &&
+      head.word !== 'like' &&
+      head.word !== 'live'
+    );
   }
   const followsRole =
     ROLE_NOUNS.has(subject.head.word) && subject.start.word === 'my';

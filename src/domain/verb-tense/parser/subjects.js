@@ -111,7 +111,8 @@ function canBeObjectPronoun(head) {
       !hasForm(previous, 'gerund'));
   const followsVerb =
     isVerb(previous) || (previous.verb !== null && !isInNounPosition);
-  return followsVerb && !isClauseStart(head);
+  const lemma = getLemma(previous);
+  return followsVerb && !COMMENT_VERBS.has(lemma) && lemma !== 'say';
 }
 
 function describePronoun(head) {
@@ -133,8 +134,12 @@ function describePronoun(head) {
 /** Without punctuation, a determiner after a noun begins the next sentence. */
 function startsRunOnClause(start) {
   const {previous} = start;
+  // The tagger reads the first word of "listing your skills" as a noun.
+  const canBeVerb = previous.verb !== null && isClauseStart(previous);
   return (
-    DETERMINERS.has(start.word) && (isNoun(previous) || previous.tag === 'NUM')
+    DETERMINERS.has(start.word) &&
+    (isNoun(previous) || previous.tag === 'NUM') &&
+    !canBeVerb
   );
 }
 

@@ -19,9 +19,14 @@ const BASIC_VERBS = createWordSet(
   'come go say get see make take give find tell think know',
 );
 
+/** The model tags these as verbs, but at work they are as often not: "it is live". */
+const AMBIGUOUS_WORDS = createWordSet(
+  'live cool mature mean prompt lead download upload edit refresh',
+);
+
 export function isUsuallyVerb({word}) {
   const tag = getDefaultTag(word);
-  return tag === 'VERB' || tag === 'AUX';
+  return (tag === 'VERB' || tag === 'AUX') && !AMBIGUOUS_WORDS.has(word);
 }
 
 export function isOnlyVerb(token) {

@@ -19,6 +19,7 @@ test.each([
   'one of my clients [is] in Spain',
   'talking to customers [is] fun',
   'Ana and she [work] together',
+  'what I can tell you is simple',
 ])('accepts a subject that is longer than its last word: %s', expected => {
   expect(reannotate(expected, 'presentSimple')).toBe(expected);
 });

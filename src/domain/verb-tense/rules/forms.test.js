@@ -103,3 +103,9 @@ test.each(['last week I {goed>went} there'])(
     expect(reannotate(expected, 'futureWill')).toBe(expected);
   },
 );
+
+test('leaves an adjective that the model takes for a verb', () => {
+  const expected = "the site [isn't] live and [we're] cool";
+
+  expect(reannotate(expected, 'presentSimple')).toBe(expected);
+});
