@@ -7,10 +7,14 @@ import Icon from '../../../components/Icon.js';
 import MarkedText from '../../../components/MarkedText.js';
 import Row from '../../../components/Row.js';
 import SegmentedBar from '../../../components/SegmentedBar.js';
-import TextField from '../../../components/TextField.js';
 import {MAX_SENTENCE_LENGTH} from '../../../config/inputLimits.js';
 import {GUIDE_OPACITIES} from '../../../domain/copyCheck.js';
 import {spacing} from '../../../theme/index.js';
+import {
+  WritingCard,
+  WritingField,
+  useWritingForm,
+} from '../../handwriting/index.js';
 import AttemptFeedback from './AttemptFeedback.js';
 import CheckFooter from './CheckFooter.js';
 import {getSentenceVariant, getWordSegments} from './sentenceDisplay.js';
@@ -67,11 +71,22 @@ const FadingCopyStep = ({step, onContinue}) => {
     checkTry,
     dismissResult,
   } = useCopyTries(step);
+  const form = useWritingForm({
+    textsByName: {text},
+    onInkChange: dismissResult,
+    onChange: (changes, method) => setText(changes.text, method),
+    onCheck: checkTry,
+  });
   useAutoPlay(clip, isAnswered);
 
   const opacity = GUIDE_OPACITIES[tryIndex];
-  const canCheck = !tryResult && text.trim() !== '';
+  const canCheck = !tryResult && form.canCheck;
   const isTryConcluded = concludedTryCount > tryIndex;
+
+  const startNextTry = () => {
+    form.discardInk('text');
+    dismissResult();
+  };
 
   const footer = tryResult ? (
     <AttemptFeedback
@@ -80,10 +95,10 @@ const FadingCopyStep = ({step, onContinue}) => {
       message={getFeedbackMessage(tryResult)}
       onRetry={!isTryConcluded && dismissResult}
       continueLabel={isAnswered ? 'Continue' : 'Next try'}
-      onContinue={isTryConcluded && (isAnswered ? onContinue : dismissResult)}
+      onContinue={isTryConcluded && (isAnswered ? onContinue : startNextTry)}
     />
   ) : (
-    <CheckFooter isDisabled={!canCheck} onCheck={checkTry} />
+    <CheckFooter isDisabled={!canCheck} onCheck={form.requestCheck} />
   );
 
   return (
@@ -113,20 +128,22 @@ const FadingCopyStep = ({step, onContinue}) => {
           />
         </Row>
       </Card>
-      <Card>
-        <TextField
+      <WritingCard form={form} isReadOnly={isTryConcluded}>
+        <WritingField
+          form={form}
+          name="text"
           label="Write the sentence"
           multiline
           enterKeyHint="done"
           submitBehavior="blurAndSubmit"
           value={text}
+          expectedText={clip.text}
           maxLength={MAX_SENTENCE_LENGTH}
           readOnly={isTryConcluded}
           status={tryResult && (tryResult.passed ? 'right' : 'wrong')}
-          onChangeText={setText}
-          onSubmitEditing={() => canCheck && checkTry()}
+          onSubmitEditing={() => canCheck && form.requestCheck()}
         />
-      </Card>
+      </WritingCard>
     </StepLayout>
   );
 };

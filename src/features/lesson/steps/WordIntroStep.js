@@ -1,9 +1,14 @@
 import {useRef, useState} from 'react';
-import Card from '../../../components/Card.js';
-import TextField from '../../../components/TextField.js';
 import {MAX_WORD_LENGTH} from '../../../config/inputLimits.js';
 import {getLesson} from '../../../course/index.js';
+import {getWordLegibility} from '../../../domain/legibility.js';
 import {checkSynonym, checkWord} from '../../../domain/wordCheck.js';
+import {useAppStore} from '../../../store/StoreContext.js';
+import {
+  WritingCard,
+  WritingField,
+  useWritingForm,
+} from '../../handwriting/index.js';
 import AttemptFeedback from './AttemptFeedback.js';
 import CheckFooter from './CheckFooter.js';
 import StepLayout from './StepLayout.js';
@@ -12,6 +17,7 @@ import {useScrollToEnd} from './useScrollToEnd.js';
 import {useStepAttempts} from './useStepAttempts.js';
 import WordCard from './WordCard.js';
 
+// Once the word is written, method says how: "pencil" or "typed".
 const EMPTY_RESPONSE = {text: '', synonym: ''};
 
 function getFeedbackMessage(word, isWordRight, isSynonymRight) {
@@ -36,6 +42,7 @@ const WordIntroStep = ({step, onContinue}) => {
     checkResponse,
     clearAttempt,
   } = useStepAttempts(step, EMPTY_RESPONSE);
+  const addHandwritingSample = useAppStore(state => state.addHandwritingSample);
   const [isCovered, setIsCovered] = useState(false);
   const synonymInputRef = useRef(null);
   const scrollRef = useScrollToEnd(attempt);
@@ -43,18 +50,34 @@ const WordIntroStep = ({step, onContinue}) => {
 
   const isWordRight = checkWord(word.text, response.text);
   const isSynonymRight = checkSynonym(word.acceptedSynonyms, response.synonym);
-  const canCheck =
-    !attempt && response.text.trim() !== '' && response.synonym.trim() !== '';
 
-  const getFieldProps = (key, isRight) => ({
-    value: response[key],
+  const form = useWritingForm({
+    textsByName: {text: response.text, synonym: response.synonym},
+    onInkChange: clearAttempt,
+    onChange(changes, method) {
+      setIsCovered(true);
+      updateResponse('text' in changes ? {...changes, method} : changes);
+    },
+    onCheck() {
+      addHandwritingSample({
+        wordId: word.id,
+        legibility: getWordLegibility(word.text, response.text),
+        method: response.method,
+      });
+      checkResponse();
+    },
+  });
+  const canCheck = !attempt && form.canCheck;
+
+  const getFieldProps = (name, isRight) => ({
+    form,
+    name,
+    value: response[name],
+    expectedText: word[name],
     maxLength: MAX_WORD_LENGTH,
     readOnly: attempt?.correct,
     status: attempt && (isRight ? 'right' : 'wrong'),
-    onChangeText: text => {
-      setIsCovered(true);
-      updateResponse({[key]: text});
-    },
+    onStrokeStart: () => setIsCovered(true),
   });
 
   const footer = attempt ? (
@@ -66,7 +89,7 @@ const WordIntroStep = ({step, onContinue}) => {
       onContinue={isAnswered && onContinue}
     />
   ) : (
-    <CheckFooter isDisabled={!canCheck} onCheck={checkResponse} />
+    <CheckFooter isDisabled={!canCheck} onCheck={form.requestCheck} />
   );
 
   return (
@@ -80,22 +103,22 @@ const WordIntroStep = ({step, onContinue}) => {
         isCovered={isCovered && !attempt}
         onUncover={() => setIsCovered(false)}
       />
-      <Card>
-        <TextField
+      <WritingCard form={form} isReadOnly={attempt?.correct}>
+        <WritingField
           label="Write the word"
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => synonymInputRef.current.focus()}
           {...getFieldProps('text', isWordRight)}
         />
-        <TextField
+        <WritingField
           ref={synonymInputRef}
           label="Write a synonym"
           enterKeyHint="done"
-          onSubmitEditing={() => canCheck && checkResponse()}
+          onSubmitEditing={() => canCheck && form.requestCheck()}
           {...getFieldProps('synonym', isSynonymRight)}
         />
-      </Card>
+      </WritingCard>
     </StepLayout>
   );
 };

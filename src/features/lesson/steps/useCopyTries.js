@@ -1,22 +1,26 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {GUIDE_OPACITIES, checkCopy} from '../../../domain/copyCheck.js';
+import {getSentenceLegibility} from '../../../domain/legibility.js';
 import {isAttemptConclusive} from '../../../domain/lessonProgress.js';
 import {playResultHaptic} from '../../../services/haptics.js';
+import {useAppStore} from '../../../store/StoreContext.js';
 import {useStepAttempts} from './useStepAttempts.js';
 
-// tries holds the concluded tries; text and attemptCount belong to the current one.
+// tries holds the concluded tries; text, its method and attemptCount belong to the current one.
 const EMPTY_RESPONSE = {tries: [], text: '', attemptCount: 0};
 
 /** Holds the four tries of a fading copy. tryResult is null while the learner writes. */
 export function useCopyTries(step) {
   const {response, attempt, isAnswered, updateResponse, submitResponse} =
     useStepAttempts(step, EMPTY_RESPONSE);
+  const addHandwritingSample = useAppStore(state => state.addHandwritingSample);
   const [latestResult, setLatestResult] = useState(null);
-  const {tries} = response;
+  const {word, clip} = step.payload;
+  const {tries, method} = response;
 
   const createTryResult = (text, tryIndex) => ({
-    ...checkCopy(step.payload.clip.text, text),
+    ...checkCopy(clip.text, text),
     text,
     tryIndex,
   });
@@ -37,6 +41,11 @@ export function useCopyTries(step) {
     } else {
       updateResponse(changes);
     }
+    addHandwritingSample({
+      wordId: word.id,
+      legibility: getSentenceLegibility(clip.text, text),
+      method,
+    });
     Keyboard.dismiss();
     playResultHaptic(passed);
     setLatestResult(result);
@@ -54,9 +63,9 @@ export function useCopyTries(step) {
     isAnswered,
     checkTry,
     dismissResult: () => setLatestResult(null),
-    setText: text => {
+    setText: (text, inputMethod) => {
       setLatestResult(null);
-      updateResponse({text});
+      updateResponse({text, method: inputMethod});
     },
   };
 }

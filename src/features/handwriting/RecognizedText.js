@@ -1,0 +1,49 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText.js';
+import Icon from '../../components/Icon.js';
+import Row from '../../components/Row.js';
+import {useAnnouncement} from '../../components/useAnnouncement.js';
+import {typography} from '../../theme/index.js';
+
+function getCaption(text, {strokes, isPending}) {
+  if (isPending) {
+    return 'Reading…';
+  }
+  if (strokes.length === 0) {
+    // A restored draft or a typed answer has text but no strokes.
+    return text ? 'Your answer:' : 'Write on the line. Your text shows here.';
+  }
+  return text
+    ? 'We read:'
+    : 'We can’t read that yet. Write more, or start again.';
+}
+
+const RecognizedText = ({text, ink, status}) => {
+  const caption = getCaption(text, ink);
+  const isRecognized = ink.strokes.length > 0 && !ink.isPending;
+  useAnnouncement(isRecognized && `${caption} ${text}`);
+  return (
+    <Row gap="sm" style={styles.row}>
+      <AppText variant="caption" style={text && styles.prefix}>
+        {caption}
+      </AppText>
+      <AppText
+        variant="subheading"
+        color={ink.isPending ? 'textSecondary' : 'textPrimary'}>
+        {text}
+      </AppText>
+      {status === 'right' && <Icon icon={Check} color="success" />}
+      {status === 'wrong' && <Icon icon={X} color="error" />}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  // A result must not move the canvas below it while the learner writes there.
+  row: {minHeight: typography.subheading.lineHeight},
+  prefix: {flexShrink: 0},
+});
+
+export default RecognizedText;
