@@ -51,7 +51,8 @@ function useColumnCount() {
 
 const AchievementGrid = () => {
   const achievements = useAchievements();
-  const cellStyle = {width: `${Math.floor(100 / useColumnCount())}%`};
+  // Rounded down, so that the widths of a row never add up to more than 100%.
+  const cellStyle = {width: `${Math.floor(999 / useColumnCount()) / 10}%`};
   const [selectedId, setSelectedId] = useState(null);
   const unlockedCount = achievements.filter(
     ({unlockedAt}) => unlockedAt,

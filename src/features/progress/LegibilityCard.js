@@ -12,6 +12,7 @@ import {formatPercent} from '../../domain/text/formatText.js';
 import {useServices} from '../../services/ServicesContext.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import {MAX_CONTENT_WIDTH, SCREEN_MARGIN, spacing} from '../../theme/index.js';
+import EmptyChart from './EmptyChart.js';
 import WeeklyBars from './WeeklyBars.js';
 
 const MIN_WEEK_WIDTH = 48;
@@ -67,7 +68,11 @@ const LegibilityCard = () => {
           </AppText>
         </View>
       </Row>
-      {!isEmpty && <WeeklyBars weeks={weeks} columnCount={weekCount} />}
+      {isEmpty ? (
+        <EmptyChart />
+      ) : (
+        <WeeklyBars weeks={weeks} columnCount={weekCount} />
+      )}
     </Card>
   );
 };

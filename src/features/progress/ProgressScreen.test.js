@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {notificationAsync} from 'expo-haptics';
 import {answerLesson} from '../../../dev/seeds/answerLesson.js';
 import {advanceTime, renderApp} from '../../../test/renderApp.js';
@@ -15,6 +15,21 @@ const CELEBRATION_PATTERN = /^(New achievement|Daily goal met)/;
 
 function addMinutes(store, dates, minutes) {
   dates.forEach(date => store.getState().addActiveMinutes({date, minutes}));
+}
+
+function addTwoWeeksOfSamples(store) {
+  const buildSample = (dayOfMonth, legibility) => ({
+    id: `sample-${dayOfMonth}`,
+    wordId: 'finance-a1-1.budget',
+    legibility,
+    method: 'pencil',
+    at: new Date(2027, 1, dayOfMonth, 12).toISOString(),
+  });
+  store.setState({
+    handwritingByMonth: {
+      '2027-02': [buildSample(16, 0.5), buildSample(23, 0.9)],
+    },
+  });
 }
 
 async function openProgress(seed) {
@@ -87,24 +102,24 @@ describe('Progress', () => {
   });
 
   test('the chart label states the value of each week', async () => {
-    const buildSample = (dayOfMonth, legibility) => ({
-      id: `sample-${dayOfMonth}`,
-      wordId: 'finance-a1-1.budget',
-      legibility,
-      method: 'pencil',
-      at: new Date(2027, 1, dayOfMonth, 12).toISOString(),
-    });
-    const samples = [buildSample(16, 0.5), buildSample(23, 0.9)];
-
-    await openProgress(store =>
-      store.setState({handwritingByMonth: {'2027-02': samples}}),
-    );
+    await openProgress(addTwoWeeksOfSamples);
 
     expect(
       screen.getByRole('img', {
         name: 'Handwriting. Week of February 15: 50%. Week of February 22: 90%.',
       }),
     ).toBeOnTheScreen();
+  });
+
+  test('the chart draws a labelled bar for each week', async () => {
+    const queryOptions = {includeHiddenElements: true};
+    await openProgress(addTwoWeeksOfSamples);
+
+    fireEvent(screen.getByText('Feb 15', queryOptions), 'layout', {
+      nativeEvent: {layout: {width: 310}},
+    });
+
+    expect(screen.getAllByText(/^(50|90)%$/, queryOptions)).toHaveLength(2);
   });
 });
 

@@ -50,32 +50,34 @@ const WeeklyBars = ({weeks, columnCount}) => {
       style={styles.chart}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
-        <BarChart
-          data={weeks.map((week, index) =>
-            getBarItem(
-              week,
-              index === weeks.length - 1 ? colors.primary : colors.track,
-              columnWidth,
-            ),
-          )}
-          width={width}
-          height={PLOT_HEIGHT}
-          maxValue={MAX_SCALE_VALUE}
-          barWidth={barWidth}
-          spacing={barSpacing}
-          initialSpacing={barSpacing / 2}
-          endSpacing={0}
-          barBorderTopLeftRadius={BAR_RADIUS}
-          barBorderTopRightRadius={BAR_RADIUS}
-          xAxisColor={colors.border}
-          xAxisLabelsHeight={0}
-          yAxisThickness={0}
-          yAxisLabelWidth={0}
-          hideYAxisText
-          hideRules
-          disablePress
-          disableScroll
-        />
+        <View style={{marginLeft: barSpacing / 2}}>
+          <BarChart
+            data={weeks.map((week, index) =>
+              getBarItem(
+                week,
+                index === weeks.length - 1 ? colors.primary : colors.track,
+                columnWidth,
+              ),
+            )}
+            width={width - barSpacing / 2}
+            height={PLOT_HEIGHT}
+            maxValue={MAX_SCALE_VALUE}
+            barWidth={barWidth}
+            spacing={barSpacing}
+            initialSpacing={0}
+            endSpacing={0}
+            barBorderTopLeftRadius={BAR_RADIUS}
+            barBorderTopRightRadius={BAR_RADIUS}
+            xAxisColor={colors.border}
+            xAxisLabelsHeight={0}
+            yAxisThickness={0}
+            yAxisLabelWidth={0}
+            hideYAxisText
+            hideRules
+            disablePress
+            disableScroll
+          />
+        </View>
       )}
       <View style={styles.dates}>
         {weeks.map(({startDate}) => (

@@ -110,7 +110,7 @@ export const ACHIEVEMENT_DETAILS = {
     color: 'primary',
   },
   strongWords20: {
-    title: 'Strong memory',
+    title: 'Long memory',
     description:
       'Practice 20 words until you can remember them for three weeks.',
     unit: 'word',

@@ -17,7 +17,7 @@ const TextWithGap = ({text, keyword, isRevealed}) => {
     <AppText
       variant="heading"
       isCentered
-      accessibilityLabel={isRevealed ? text : spokenText}
+      aria-label={isRevealed ? text : spokenText}
       role="heading">
       {segments.map((segment, index) =>
         segment.isKeyword ? (

@@ -1,16 +1,16 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View, useWindowDimensions} from 'react-native';
 import Appear from '../../components/Appear.js';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import FeedbackSheet from '../../components/FeedbackSheet.js';
 import Footer from '../../components/Footer.js';
-import Notice from '../../components/Notice.js';
 import Row from '../../components/Row.js';
 import ScreenBody from '../../components/ScreenBody.js';
 import TextField from '../../components/TextField.js';
+import {useAnnouncement} from '../../components/useAnnouncement.js';
 import {useStopOnLeave} from '../../components/useStopOnLeave.js';
 import {MAX_WORD_LENGTH} from '../../config/inputLimits.js';
 import {gradeRecall} from '../../domain/practice/questions.js';
@@ -18,20 +18,22 @@ import {useServices} from '../../services/ServicesContext.js';
 import {spacing} from '../../theme/index.js';
 import PracticePrompt from './PracticePrompt.js';
 
+// In a shorter window, the keyboard would push the unread prompt out of view.
+const MIN_AUTO_FOCUS_HEIGHT = 780;
+
 const TITLES_BY_MODE = {
   audio: 'Listen, then write it',
   definition: 'Which word is this?',
   gap: 'Write the missing word',
 };
 
-const HINT_TITLES = {
-  requested: 'Hint',
-  synonym: 'Right idea! We need another word',
-};
-
-function getHintMessage({text}) {
-  const letterCount = text.replace(/[^a-z0-9]/gi, '').length;
-  return `It starts with “${text[0]}” and has ${letterCount} letters.`;
+/** hintReason is "requested", or "synonym" after the learner wrote one. */
+function getHintText({text}, hintReason) {
+  const letterCount = text.replace(/[^a-z]/gi, '').length;
+  const hintText = `It starts with “${text[0]}” and has ${letterCount} letters.`;
+  return hintReason === 'synonym'
+    ? `Right idea, but we need another word. ${hintText}`
+    : hintText;
 }
 
 /** answer is undefined until the learner has answered. */
@@ -45,9 +47,12 @@ const PracticeQuestion = ({
 }) => {
   const {word, mode} = question;
   const {audioPlayer} = useServices();
+  const {height} = useWindowDimensions();
   const [inputText, setInputText] = useState('');
   const [hintReason, setHintReason] = useState(null);
   const canCheck = !answer && inputText.trim() !== '';
+  const hintText = hintReason && getHintText(word, hintReason);
+  useAnnouncement(hintText);
   useStopOnLeave(audioPlayer.stop);
 
   useEffect(() => {
@@ -56,12 +61,14 @@ const PracticeQuestion = ({
     }
   }, [audioPlayer, mode, word]);
 
-  const submitAnswer = isCorrect =>
+  const submitAnswer = isCorrect => {
+    Keyboard.dismiss();
     onAnswer({isCorrect, isAssisted: hintReason !== null});
+  };
 
   const checkInput = () => {
     const grade = gradeRecall(question, inputText);
-    if (grade === 'synonym' && hintReason !== 'synonym') {
+    if (grade === 'synonym') {
       setHintReason('synonym');
     } else {
       submitAnswer(grade === 'correct');
@@ -77,6 +84,12 @@ const PracticeQuestion = ({
     </FeedbackSheet>
   ) : (
     <Footer>
+      {/* In the footer, the hint stays above the keyboard. */}
+      {hintText && (
+        <AppText variant="bodyBold" isCentered>
+          {hintText}
+        </AppText>
+      )}
       <Button label="Check" isDisabled={!canCheck} onPress={checkInput} />
     </Footer>
   );
@@ -94,7 +107,7 @@ const PracticeQuestion = ({
         <Card>
           <TextField
             label="Write the word"
-            autoFocus
+            autoFocus={height >= MIN_AUTO_FOCUS_HEIGHT}
             enterKeyHint="done"
             maxLength={MAX_WORD_LENGTH}
             value={inputText}
@@ -103,13 +116,6 @@ const PracticeQuestion = ({
             onChangeText={setInputText}
             onSubmitEditing={() => canCheck && checkInput()}
           />
-          {!answer && hintReason && (
-            <Notice
-              icon={Lightbulb}
-              title={HINT_TITLES[hintReason]}
-              message={getHintMessage(word)}
-            />
-          )}
           {!answer && (
             <Row isSpread isWrapped gap="xs" style={styles.links}>
               <Button

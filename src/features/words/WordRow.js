@@ -21,11 +21,14 @@ const WordRow = ({summary, isExpanded, isSynonymShown, onPress}) => {
   const countWordPlay = useAppStore(state => state.countWordPlay);
   // Only the expanded row loads its lesson.
   const word = isExpanded ? getWord(summary.id) : null;
+  const synonymText =
+    isSynonymShown && !isExpanded ? `≈ ${summary.synonym}` : '';
+  const visibleText = `${summary.text} /${summary.ipa}/ ${synonymText}`.trim();
   return (
     <View style={styles.card}>
       <Row gap="sm" style={styles.header}>
         <Touchable
-          label={`${summary.text}, play word`}
+          label={`${visibleText}, play word`}
           aria-expanded={isExpanded}
           onPress={() => onPress(summary)}
           style={styles.target}>
@@ -34,9 +37,9 @@ const WordRow = ({summary, isExpanded, isSynonymShown, onPress}) => {
               {summary.text}
             </AppText>
             <AppText variant="ipa">/{summary.ipa}/</AppText>
-            {isSynonymShown && !isExpanded && (
+            {synonymText !== '' && (
               <AppText variant="caption" style={styles.synonym}>
-                ≈ {summary.synonym}
+                {synonymText}
               </AppText>
             )}
           </View>

@@ -42,7 +42,7 @@ export const scenes = [
     query: {scenario: 'history'},
     async prepare(page) {
       await openWords(page);
-      await pressButton(page, 'balance, play word');
+      await pressButton(page, /^balance /);
     },
   },
   {
