@@ -76,7 +76,8 @@ const LIVE_TRANSITIONS = {
   userTranscript: call => ({
     ...call,
     phase: 'thinking',
-    hint: call.hint === 'noSpeech' ? null : call.hint,
+    // The hint of an automatic turn ends with that turn.
+    hint: call.phase === 'recording' ? null : call.hint,
   }),
   replySegment: call =>
     call.isReplyInterrupted

@@ -101,7 +101,7 @@ export function addTurn(session, turn) {
 /** Moves the draft into the transcript in one update, so that a kill loses neither. */
 export function submitDraft(session, currentTime) {
   const text = session.draftText.trim();
-  if (text === '') {
+  if (text === '' || session.state === 'briefed') {
     return session;
   }
   return addTurn(

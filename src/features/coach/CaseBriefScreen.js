@@ -22,7 +22,11 @@ const CaseBriefScreen = ({route}) => {
   }
   return (
     <LearningTimer>
-      <CaseBrief coachCase={coachCase} session={session} />
+      <CaseBrief
+        coachCase={coachCase}
+        session={session}
+        wasCallSilent={route.params.wasCallSilent}
+      />
     </LearningTimer>
   );
 };

@@ -40,12 +40,20 @@ const CallView = ({navigation, caseId}) => {
   usePreventRemove(isLive, () => setSheetName('hangUp'));
 
   const hasResult = session && hasLearnerTurn(session);
+  const wasAnswered = call.usage !== null;
   useEffect(() => {
-    if (call.phase === 'ended' && isFocused) {
-      const routeName = hasResult ? ROUTES.coachResult : ROUTES.caseBrief;
-      navigation.replace(routeName, {caseId});
+    if (call.phase !== 'ended' || !isFocused) {
+      return;
     }
-  }, [call.phase, caseId, hasResult, isFocused, navigation]);
+    if (hasResult) {
+      navigation.replace(ROUTES.coachResult, {caseId});
+    } else {
+      navigation.replace(ROUTES.caseBrief, {
+        caseId,
+        wasCallSilent: wasAnswered,
+      });
+    }
+  }, [call.phase, caseId, hasResult, isFocused, navigation, wasAnswered]);
 
   return (
     <ScreenFrame

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {
   CHAT_REPLY,
   PROVIDER_NAME,
@@ -166,6 +167,18 @@ describe('chat', () => {
     expect(getButton('Start')).toBeEnabled();
   });
 
+  test('a turn refused for its plan is resent on return from the Paywall', async () => {
+    const {coachClient, sendMessage, pressButton} =
+      await renderStartedSession(CHAT_CASE);
+    coachClient.failRequests('sendChatTurn', 'purchase_expired');
+    await sendMessage(MESSAGE);
+
+    await pressButton('See plans');
+    await pressButton('Close');
+
+    expectText(CHAT_REPLY);
+  });
+
   test('a reported message is sent to the server', async () => {
     const {coachClient, pressButton} = await renderStartedSession(CHAT_CASE);
 
@@ -206,6 +219,26 @@ describe('call', () => {
 
     expect(call.isClosed()).toBe(true);
     expect(getButton('Retry')).toBeDisabled();
+  });
+
+  test('Android’s back button asks before it ends the call', async () => {
+    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    const {call} = await renderAnsweredCall();
+    const [, handleBackPress] = addListenerSpy.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expectText('End the call?');
+    expect(call.isClosed()).toBe(false);
+  });
+
+  test('a call without a learner turn returns to the brief and says why', async () => {
+    const {call} = await renderAnsweredCall();
+    await advanceTime(1000);
+
+    await act(async () => call.endCall('silenceTimeout'));
+
+    expectText('We didn’t hear you in that call. You can start again.');
   });
 
   test('a socket that closes during scoring is scored over HTTP', async () => {

@@ -8,7 +8,7 @@ import KeyPhraseList from '../../../components/KeyPhraseList.js';
 import Notice from '../../../components/Notice.js';
 import {useStopOnLeave} from '../../../components/useStopOnLeave.js';
 import {ROUTES} from '../../../config/routeNames.js';
-import {getRemainingAllowance} from '../../../domain/coachProblem.js';
+import {getRemainingAllowance} from '../../../domain/coachAllowance.js';
 import {getReopenStatus, hasLearnerTurn} from '../../../domain/coachSession.js';
 import {useServices} from '../../../services/ServicesContext.js';
 import {useStoreApi} from '../../../store/StoreContext.js';
@@ -28,6 +28,10 @@ const START_LABELS = {
   failed: 'Try again',
 };
 const MICROPHONE_PROBLEM = {kind: 'microphoneDenied'};
+const SILENT_CALL_NOTICE = {
+  title: 'No score this time',
+  message: 'We didn’t hear you in that call. You can start again.',
+};
 
 function getStartHint({mode, characterName}) {
   return mode === 'chat'
@@ -35,8 +39,18 @@ function getStartHint({mode, characterName}) {
     : `Your minutes start when ${characterName} answers.`;
 }
 
+function getStatusNotice(session, mode, wasCallSilent) {
+  if (getReopenStatus(session) === 'failed') {
+    return {
+      title: `Your ${mode} stopped`,
+      message: getRetryMessage(session, mode),
+    };
+  }
+  return wasCallSilent ? SILENT_CALL_NOTICE : null;
+}
+
 /** The brief of a case that is briefed, paused or failed. */
-const CaseBrief = ({coachCase, session}) => {
+const CaseBrief = ({coachCase, session, wasCallSilent}) => {
   const {id: caseId, mode} = coachCase;
   const navigation = useNavigation();
   const store = useStoreApi();
@@ -46,6 +60,7 @@ const CaseBrief = ({coachCase, session}) => {
   useStopOnLeave(useServices().audioPlayer.stop);
 
   const status = getReopenStatus(session);
+  const statusNotice = getStatusNotice(session, mode, wasCallSilent);
   const remainingCount = usage && getRemainingAllowance(usage, mode);
   // A started session is already paid for or may get a refund, so the server decides.
   const limitProblem =
@@ -95,14 +110,7 @@ const CaseBrief = ({coachCase, session}) => {
       coachCase={coachCase}
       turns={session?.turns}
       tag={usage && <AllowanceTag mode={mode} count={remainingCount} />}
-      lead={
-        status === 'failed' && (
-          <Notice
-            title={`Your ${mode} stopped`}
-            message={getRetryMessage(session, mode)}
-          />
-        )
-      }
+      lead={statusNotice && <Notice {...statusNotice} />}
       footer={
         <>
           {problem && (

@@ -91,8 +91,13 @@ const CallStage = ({coachCase, phase, level}) => {
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    stage: {...contentColumn, alignItems: 'center', paddingBottom: spacing.sm},
-    outerRing: {padding: RING_WIDTH, marginBottom: spacing.md},
+    stage: {
+      ...contentColumn,
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingBottom: spacing.sm,
+    },
+    outerRing: {padding: RING_WIDTH, marginBottom: spacing.sm},
     outerFill: {
       ...getTileShape(PORTRAIT_SIZE * 0.36 + 2 * RING_WIDTH),
       backgroundColor: colors.inverseOverlay,

@@ -56,7 +56,7 @@ const ChatHeader = ({coachCase, turns, statusText, onOpenCase, onEnd}) => {
 };
 
 const styles = StyleSheet.create({
-  back: {marginLeft: -spacing.lg, marginRight: -spacing.md},
+  back: {marginLeft: -spacing.lg, marginRight: -spacing.sm},
   texts: {flex: 1},
   words: {flexGrow: 0, marginHorizontal: -SCREEN_MARGIN},
   wordsContent: {paddingHorizontal: SCREEN_MARGIN},

@@ -26,5 +26,18 @@ export function useChatController(caseId) {
     [caseId, navigation, store],
   );
 
+  // The learner may return from the Paywall with a restored plan.
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        if (
+          controller.statusStore.getState().problem?.kind === 'planInactive'
+        ) {
+          controller.retryRequest();
+        }
+      }),
+    [controller, navigation],
+  );
+
   return controller;
 }

@@ -1,6 +1,7 @@
+import {useFocusEffect} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
-import {useCallback, useEffect} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import EmptyState from '../../../components/EmptyState.js';
 import {useAnnouncement} from '../../../components/useAnnouncement.js';
@@ -62,11 +63,13 @@ const PendingScore = ({coachCase}) => {
     );
   }, [caseId, coachClient, sendRequest, store]);
 
-  useEffect(() => {
-    if (isOnline) {
-      requestScore();
-    }
-  }, [isOnline, requestScore]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isOnline) {
+        requestScore();
+      }
+    }, [isOnline, requestScore]),
+  );
 
   if (stateName === 'exhausted') {
     return (

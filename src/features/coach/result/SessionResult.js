@@ -88,7 +88,10 @@ const SessionResult = ({coachCase, session, isNew}) => {
           )}
           onContentSizeChange={handleContentSizeChange}
           ListHeaderComponent={header}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            !isFinished && styles.centered,
+          ]}
         />
         <Footer>
           <Button
@@ -111,6 +114,7 @@ const SessionResult = ({coachCase, session, isNew}) => {
 
 const styles = StyleSheet.create({
   content: {...contentColumn, gap: spacing.md, paddingBottom: spacing.lg},
+  centered: {flexGrow: 1, justifyContent: 'center'},
   header: {gap: spacing.md},
 });
 
