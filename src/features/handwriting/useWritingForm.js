@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
+import {useReportInput} from '../../components/LearningTimer.js';
 import {useServices} from '../../services/ServicesContext.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import {useInkRecognition} from './useInkRecognition.js';
@@ -30,6 +31,7 @@ function useHandwritingInputType() {
  * onCheck follows requestCheck once all strokes are recognised and no text is blank.
  */
 export function useWritingForm({textsByName, onChange, onInkChange, onCheck}) {
+  const reportInput = useReportInput();
   const handwritingInputType = useHandwritingInputType();
   const isTypingPreferred = useAppStore(state => state.isTypingPreferred);
   const setTypingPreferred = useAppStore(state => state.setTypingPreferred);
@@ -80,6 +82,8 @@ export function useWritingForm({textsByName, onChange, onInkChange, onCheck}) {
     requestCheck: () => (isPending ? setIsCheckWaiting(true) : onCheck()),
 
     updateStrokes(name, getStrokes) {
+      // The canvas's gesture cancels the touches that LearningTimer observes.
+      reportInput();
       setIsCheckWaiting(false);
       updateStrokes(name, getStrokes);
       onInkChange();
