@@ -16,6 +16,7 @@ import {useServices} from '../../services/ServicesContext.js';
 import CaseSheet from './CaseSheet.js';
 import ChatFooter from './chat/ChatFooter.js';
 import ChatHeader from './chat/ChatHeader.js';
+import ChatIntro from './chat/ChatIntro.js';
 import {isLearnerTurn} from './chat/createChatController.js';
 import UnsentMessageSheet from './chat/UnsentMessageSheet.js';
 import {useChatController} from './chat/useChatController.js';
@@ -49,6 +50,8 @@ const ChatView = ({navigation, session, controller}) => {
   );
   useStopOnLeave(useServices().audioPlayer.stop);
 
+  // Stable elements keep the transcript from rendering on each keystroke.
+  const intro = useMemo(() => <ChatIntro coachCase={coachCase} />, [coachCase]);
   const isTyping = status.isPending && endReason === null;
   const typingLabel = `${characterName} is ${lastTurn ? 'typing' : 'connecting'}`;
   const typingBubble = useMemo(
@@ -106,6 +109,7 @@ const ChatView = ({navigation, session, controller}) => {
         <LiveTranscript
           turns={turns}
           characterName={characterName}
+          header={intro}
           footer={isTyping ? typingBubble : null}
           onReport={openReport}
         />

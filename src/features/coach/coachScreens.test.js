@@ -147,6 +147,18 @@ describe('chat', () => {
     expectText(CHAT_REPLY);
   });
 
+  test('after the twelfth turn the last reply stays until the learner opens the Result', async () => {
+    const {sendMessage, pressButton} = await renderStartedSession(CHAT_CASE);
+    for (let turnIndex = 0; turnIndex < 12; turnIndex += 1) {
+      await sendMessage(MESSAGE);
+    }
+    expect(screen.queryByLabelText('Write your reply')).toBeNull();
+
+    await pressButton('See my result');
+
+    expect(screen.getByLabelText(SCORE_LABEL)).toBeOnTheScreen();
+  });
+
   test('End asks about an unsent message and then includes it', async () => {
     const {coachClient, typeMessage, pressButton} =
       await renderStartedSession(CHAT_CASE);

@@ -28,8 +28,14 @@ function getTalkButton({phase, turnMode}) {
   return {icon: Mic, label, background: 'primary'};
 }
 
-const Control = ({label, size = 60, color = 'onPrimary', ...buttonProps}) => (
-  <View style={styles.control}>
+const Control = ({
+  label,
+  size = 60,
+  color = 'onPrimary',
+  style,
+  ...buttonProps
+}) => (
+  <View style={[styles.control, style]}>
     <IconButton label={label} size={size} color={color} {...buttonProps} />
     <AppText
       aria-hidden
@@ -69,6 +75,7 @@ const CallControls = ({call, controller}) => {
       <Control
         {...getTalkButton(call)}
         size={88}
+        style={styles.talkControl}
         isDisabled={!isLive || isAwaitingServer(call)}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         accessibilityActions={ACTIVATE_ACTIONS}
@@ -96,6 +103,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   control: {flex: 1, alignItems: 'center', gap: spacing.sm},
+  talkControl: {flex: 1.4},
 });
 
 export default CallControls;
