@@ -1,8 +1,12 @@
 import {createAudioPlayer as createNativePlayer} from 'expo-audio';
+import {Platform} from 'react-native';
 import {createStore} from 'zustand';
 import {restorePlaybackMode} from './audioSession.js';
 
 const IDLE_PLAYBACK = {clipId: null, rate: 1};
+// A playing clip reports its status every 500 ms. A pause by the system (a call,
+// lost audio focus, unplugged headphones) has no event of its own.
+const STALL_TIMEOUT_MS = 1500;
 
 /**
  * Plays clips ({id, getSource}) one at a time on one native player, because
@@ -13,14 +17,28 @@ export function createAudioPlayer() {
   // Without keepAudioSessionActive, a finished clip ends an active iOS capture.
   const nativePlayer = createNativePlayer(null, {keepAudioSessionActive: true});
   const playbackStore = createStore(() => IDLE_PLAYBACK);
+  const isIdle = () => playbackStore.getState().clipId === null;
   let queuedClips = [];
+  let stallTimer;
 
   function stop() {
     queuedClips = [];
-    if (playbackStore.getState().clipId !== null) {
+    clearTimeout(stallTimer);
+    if (!isIdle()) {
       nativePlayer.pause();
       playbackStore.setState(IDLE_PLAYBACK);
     }
+  }
+
+  function restartStallTimer() {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(
+      () =>
+        nativePlayer.playing || nativePlayer.isBuffering
+          ? restartStallTimer()
+          : stop(),
+      STALL_TIMEOUT_MS,
+    );
   }
 
   function playNextClip(rate) {
@@ -36,6 +54,7 @@ export function createAudioPlayer() {
       nativePlayer.shouldCorrectPitch = true;
       nativePlayer.setPlaybackRate(rate, 'high');
       nativePlayer.play();
+      restartStallTimer();
       playbackStore.setState({clipId: clip.id, rate});
     } catch (error) {
       // iOS cannot activate the audio session during a phone call.
@@ -47,9 +66,18 @@ export function createAudioPlayer() {
   nativePlayer.addListener('playbackStatusUpdate', status => {
     if (status.didJustFinish || status.error) {
       playNextClip(playbackStore.getState().rate);
+    } else if (status.playing && isIdle()) {
+      // After an interruption or backgrounding, expo-audio resumes even a stopped clip.
+      nativePlayer.pause();
+    } else if (status.playing) {
+      restartStallTimer();
     }
   });
-  restorePlaybackMode();
+  // Android's defaults already fit, and setting a mode there turns on the
+  // speakerphone, also in another app's call.
+  if (Platform.OS === 'ios') {
+    restorePlaybackMode();
+  }
 
   return {
     playbackStore,
@@ -64,7 +92,7 @@ export function createAudioPlayer() {
     /** Plays clip after the queued ones. */
     enqueue(clip) {
       queuedClips.push(clip);
-      if (playbackStore.getState().clipId === null) {
+      if (isIdle()) {
         playNextClip(1);
       }
     },

@@ -2,12 +2,15 @@ import {
   createAudioPlayer as createNativePlayer,
   setAudioModeAsync,
 } from 'expo-audio';
+import {Platform} from 'react-native';
 import {createAudioPlayer} from './audioPlayer.js';
 
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
+
+jest.useFakeTimers();
 
 const buildClip = id => ({id, getSource: () => `${id}.mp3`});
 
@@ -42,12 +45,16 @@ test('fifty clips share one native player that keeps the audio session active', 
   ]);
 });
 
-test('playback is allowed with the silent switch on', () => {
+test('the launch overrides the silent switch on iOS and sets no mode on Android', () => {
+  const expectedCalls = Platform.select({
+    ios: [[expect.objectContaining({playsInSilentMode: true})]],
+    android: [],
+  });
+  setAudioModeAsync.mockClear();
+
   setUpPlayer();
 
-  expect(setAudioModeAsync).toHaveBeenCalledWith(
-    expect.objectContaining({playsInSilentMode: true}),
-  );
+  expect(setAudioModeAsync.mock.calls).toEqual(expectedCalls);
 });
 
 test('slow playback corrects the pitch', () => {
@@ -120,4 +127,50 @@ test('a native failure to play leaves the player idle', () => {
   audioPlayer.play([buildClip('word')]);
 
   expect(getClipId()).toBeNull();
+});
+
+test('a clip that the system pauses leaves the player idle', () => {
+  const {audioPlayer, emitStatus, getClipId} = setUpPlayer();
+  audioPlayer.play([buildClip('first'), buildClip('second')]);
+  emitStatus({playing: true});
+
+  jest.advanceTimersByTime(1500);
+
+  expect(getClipId()).toBeNull();
+});
+
+test('a clip that keeps reporting its playback is not stopped', () => {
+  const {audioPlayer, emitStatus, getClipId} = setUpPlayer();
+  audioPlayer.play([buildClip('passage')]);
+
+  for (let index = 0; index < 20; index += 1) {
+    jest.advanceTimersByTime(500);
+    emitStatus({playing: true});
+  }
+
+  expect(getClipId()).toBe('passage');
+});
+
+test.each(['isBuffering', 'playing'])(
+  'a clip without status events is not stopped while %s is true',
+  propertyName => {
+    const {audioPlayer, nativePlayer, getClipId} = setUpPlayer();
+    audioPlayer.play([buildClip('word')]);
+    nativePlayer[propertyName] = true;
+
+    jest.advanceTimersByTime(10000);
+
+    expect(getClipId()).toBe('word');
+  },
+);
+
+test('a stopped clip that the system resumes is paused again', () => {
+  const {audioPlayer, nativePlayer, emitStatus} = setUpPlayer();
+  audioPlayer.play([buildClip('word')]);
+  audioPlayer.stop();
+  nativePlayer.pause.mockClear();
+
+  emitStatus({playing: true});
+
+  expect(nativePlayer.pause).toHaveBeenCalledTimes(1);
 });
