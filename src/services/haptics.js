@@ -1,7 +1,11 @@
 import {NotificationFeedbackType, notificationAsync} from 'expo-haptics';
 
 /** Marks a right answer or a finished task with true, a wrong answer with false. */
-export function playResultHaptic(isSuccess) {
+export async function playResultHaptic(isSuccess) {
   const {Success, Error: Failure} = NotificationFeedbackType;
-  notificationAsync(isSuccess ? Success : Failure);
+  try {
+    await notificationAsync(isSuccess ? Success : Failure);
+  } catch (error) {
+    console.warn(`notificationAsync failed: ${error.message}`);
+  }
 }

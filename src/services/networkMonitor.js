@@ -1,4 +1,5 @@
 import {addNetworkStateListener, getNetworkStateAsync} from 'expo-network';
+import {AppState} from 'react-native';
 import {createStore} from 'zustand';
 
 /** Returns a zustand store of {isOnline}. An unknown state counts as online. */
@@ -9,14 +10,27 @@ export function createNetworkMonitor() {
       isOnline: isConnected !== false && isInternetReachable !== false,
     });
 
-  let hasReceivedEvent = false;
+  let eventCount = 0;
+
+  function queryNetworkState() {
+    const initialEventCount = eventCount;
+    getNetworkStateAsync().then(
+      networkState =>
+        eventCount === initialEventCount && applyNetworkState(networkState),
+      error => console.warn(`getNetworkStateAsync failed: ${error.message}`),
+    );
+  }
+
   addNetworkStateListener(networkState => {
-    hasReceivedEvent = true;
+    eventCount += 1;
     applyNetworkState(networkState);
   });
-  getNetworkStateAsync().then(
-    networkState => !hasReceivedEvent && applyNetworkState(networkState),
-    error => console.warn(`getNetworkStateAsync failed: ${error.message}`),
+  // Android reports no network to an app that it blocks in the background, and
+  // expo-network emits no event when the block ends.
+  AppState.addEventListener(
+    'change',
+    appState => appState === 'active' && queryNetworkState(),
   );
+  queryNetworkState();
   return monitor;
 }

@@ -1,4 +1,5 @@
 import {addNetworkStateListener, getNetworkStateAsync} from 'expo-network';
+import {AppState} from 'react-native';
 import {createNetworkMonitor} from './networkMonitor.js';
 
 jest.mock('expo-network', () => ({
@@ -43,4 +44,17 @@ test('a late initial answer does not replace a newer event', async () => {
   await initialQuery;
 
   expect(monitor.getState().isOnline).toBe(false);
+});
+
+test('a return to the foreground replaces a stale offline state', async () => {
+  const {monitor, initialQuery} = setUpMonitor({isConnected: false});
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+  await initialQuery;
+  const foregroundQuery = Promise.resolve({isConnected: true});
+  getNetworkStateAsync.mockReturnValue(foregroundQuery);
+
+  emitAppState('active');
+  await foregroundQuery;
+
+  expect(monitor.getState().isOnline).toBe(true);
 });
