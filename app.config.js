@@ -7,6 +7,21 @@ const MICROPHONE_PERMISSION =
 const SPEECH_PERMISSION =
   'Deskspeak turns your speech into text to check what you said.';
 
+// What the coach sends to the server. The stored usage counters belong to a subscription.
+const COLLECTED_DATA_TYPES = [
+  'NSPrivacyCollectedDataTypeAudioData',
+  'NSPrivacyCollectedDataTypeOtherUserContent',
+  'NSPrivacyCollectedDataTypeProductInteraction',
+  'NSPrivacyCollectedDataTypePurchaseHistory',
+].map(dataType => ({
+  NSPrivacyCollectedDataType: dataType,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: [
+    'NSPrivacyCollectedDataTypePurposeAppFunctionality',
+  ],
+}));
+
 /** rootPath leads from the Expo project root to the repository root. */
 export function createAppConfig(rootPath) {
   const getAssetPath = fileName => `${rootPath}/assets/${fileName}`;
@@ -22,6 +37,16 @@ export function createAppConfig(rootPath) {
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
       config: {usesNonExemptEncryption: false},
+      infoPlist: {
+        // There is no account, so only a backup moves progress to a new device.
+        RCTAsyncStorageExcludeFromBackup: false,
+        // iPhones only. The orientation option would also lock Android tablets.
+        UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+      },
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES,
+      },
     },
     android: {
       package: APPLICATION_ID,
@@ -29,8 +54,9 @@ export function createAppConfig(rootPath) {
         foregroundImage: getAssetPath('logo.png'),
         backgroundColor: lightColors.surfaceInverse,
       },
-      // Expo's template requests these, and the app uses none of them.
+      // Expo's template and modules request these, and the app uses none of them.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
