@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import {VOICES} from './audio/voices.js';
 import {listClips} from './clipList.js';
 import {readJsonFile} from './files.js';
 import {readManifest} from './manifests.js';
@@ -41,7 +42,7 @@ function planClip(rootDirectory, clip, lexicon, overrides, builtEntry) {
   const {sentences, errors} = pronounceClip(clip, lexicon, overrides);
   const recording = findRecording(rootDirectory, clip);
   const utterances = sentences.map(sentence => ({ssml: formatSsml(sentence), isRising: sentence.isRising}));
-  const hash = computeHash(JSON.stringify([AUDIO_FORMAT_VERSION, recording?.hash ?? [clip.voice, utterances]]));
+  const hash = computeHash(JSON.stringify([AUDIO_FORMAT_VERSION, recording?.hash ?? [VOICES[clip.voice].profile, utterances]]));
   return {
     ...clip,
     sentences,

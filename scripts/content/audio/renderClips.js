@@ -6,11 +6,9 @@ import {writeFileAtomically} from '../files.js';
 import {normalizeLoudness} from './loudness.js';
 import {concatenateSamples, createSilence, parseWav, SAMPLE_RATE, trimSilence} from './pcm.js';
 import {runTool, withTemporaryDirectory} from './runTool.js';
+import {VOICES} from './voices.js';
 
-const VOICES = {
-  female: {profile: 'slt', pitchRange: [120, 320]},
-  male: {profile: 'bdl', pitchRange: [60, 220]},
-};
+
 const LEADING_SECONDS = 0.04;
 const TRAILING_SECONDS = 0.1;
 const SENTENCE_PAUSE_SECONDS = 0.35;
