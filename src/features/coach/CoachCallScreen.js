@@ -38,6 +38,10 @@ const CallView = ({navigation, caseId}) => {
   const isLive = isCallLive(call);
 
   usePreventRemove(isLive, () => setSheetName('hangUp'));
+  // Resetting sheetName keeps the sheet from reopening after Retry.
+  if (sheetName === 'hangUp' && !isLive) {
+    closeSheet();
+  }
 
   const hasResult = session && hasLearnerTurn(session);
   const wasAnswered = call.usage !== null;
@@ -76,8 +80,8 @@ const CallView = ({navigation, caseId}) => {
       {sheetName === 'case' && (
         <CaseSheet coachCase={coachCase} turns={turns} onClose={closeSheet} />
       )}
-      {sheetName === 'hangUp' && isLive && (
-        <HangUpSheet onHangUp={controller.hangUp} onClose={closeSheet} />
+      {sheetName === 'hangUp' && (
+        <HangUpSheet onHangUp={controller.hangUpCall} onClose={closeSheet} />
       )}
     </ScreenFrame>
   );

@@ -11,7 +11,7 @@ import {useAnnouncement} from '../../components/useAnnouncement.js';
 import {useStopOnLeave} from '../../components/useStopOnLeave.js';
 import {ROUTES} from '../../config/routeNames.js';
 import {getCoachCase} from '../../course/index.js';
-import {getLearnerTurns} from '../../domain/coachSession.js';
+import {getLearnerTurns, hasLearnerTurn} from '../../domain/coachSession.js';
 import {useServices} from '../../services/ServicesContext.js';
 import CaseSheet from './CaseSheet.js';
 import ChatFooter from './chat/ChatFooter.js';
@@ -26,14 +26,15 @@ import TypingDots from './TypingDots.js';
 import {useCoachSession} from './useCoachSession.js';
 
 function getStatusText(session, {isPending, problem}) {
+  if (session.endReason !== null && !hasLearnerTurn(session)) {
+    return 'Ending…';
+  }
   if (session.turns.length === 0) {
     return problem && !isPending ? 'Not connected' : 'connecting…';
   }
   const turnNumber =
     getLearnerTurns(session.turns).length + (isLearnerTurn(session) ? 1 : 0);
-  return turnNumber === 0
-    ? 'Ending…'
-    : `Turn ${turnNumber} of ${MAX_CHAT_TURN_COUNT}`;
+  return `Turn ${Math.max(1, turnNumber)} of ${MAX_CHAT_TURN_COUNT}`;
 }
 
 const ChatView = ({navigation, session, controller}) => {

@@ -19,15 +19,15 @@ export function createRequestTracker(billing) {
   }
 
   /** Cancels the pending request, whose callbacks never run, and calls send({proof, signal}). */
-  async function sendRequest(send, {onResponse, onProblem} = {}) {
+  async function sendRequest(send, {onResponse, onProblem, onSlow}) {
     cancelRequest();
     activeController = new AbortController();
     const {signal} = activeController;
     statusStore.setState({isPending: true});
-    slowTimer = setTimeout(
-      () => statusStore.setState({problem: SLOW_PROBLEM}),
-      SLOW_RESPONSE_MS,
-    );
+    slowTimer = setTimeout(() => {
+      statusStore.setState({problem: SLOW_PROBLEM});
+      onSlow?.();
+    }, SLOW_RESPONSE_MS);
 
     let response;
     let problem = null;
@@ -44,7 +44,7 @@ export function createRequestTracker(billing) {
     if (problem) {
       onProblem?.(problem);
     } else {
-      onResponse?.(response);
+      onResponse(response);
     }
   }
 

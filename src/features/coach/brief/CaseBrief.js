@@ -121,7 +121,7 @@ const CaseBrief = ({coachCase, session, wasCallSilent}) => {
               {getStartHint(coachCase)}
             </AppText>
           )}
-          {!problem && canEnd && (
+          {!blockingProblem && canEnd && (
             <Button
               label="End and get my score"
               variant="link"

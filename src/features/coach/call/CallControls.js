@@ -53,6 +53,7 @@ const CallControls = ({call, controller}) => {
   const isLive = isCallLive(call);
 
   // A screen reader's double tap cannot hold, so it starts and ends the turn.
+  // TalkBack reports it as the activate action, VoiceOver as onAccessibilityTap.
   const toggleTalk = () =>
     call.phase === 'recording' && !isAutoTurn
       ? controller.releaseTalk()
@@ -80,6 +81,7 @@ const CallControls = ({call, controller}) => {
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         accessibilityActions={ACTIVATE_ACTIONS}
         onAccessibilityAction={toggleTalk}
+        onAccessibilityTap={toggleTalk}
         onPressIn={controller.pressTalk}
         onPressOut={controller.releaseTalk}
       />
@@ -88,7 +90,7 @@ const CallControls = ({call, controller}) => {
         label="Hang up"
         background="coral"
         isDisabled={!isLive}
-        onPress={controller.hangUp}
+        onPress={controller.hangUpCall}
       />
     </Row>
   );

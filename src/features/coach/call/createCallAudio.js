@@ -11,20 +11,20 @@ export function createCallAudio(
   {onFrame, onCaptureFailure, onPlaybackEnd},
 ) {
   let captureStop = Promise.resolve();
-  let waitingClips = [];
+  let pendingClips = [];
   let clipCount = 0;
   let unsubscribeFromPlayback = null;
 
   function checkPlaybackEnd() {
     const isIdle = audioPlayer.playbackStore.getState().clipId === null;
-    if (isIdle && waitingClips.length === 0) {
+    if (isIdle && pendingClips.length === 0) {
       onPlaybackEnd();
     }
   }
 
-  function enqueueWaitingClips() {
-    if (waitingClips.length > 0) {
-      waitingClips.splice(0).forEach(audioPlayer.enqueue);
+  function enqueuePendingClips() {
+    if (pendingClips.length > 0) {
+      pendingClips.splice(0).forEach(audioPlayer.enqueue);
       // A clip that cannot be played never changes the playback state.
       checkPlaybackEnd();
     }
@@ -45,14 +45,14 @@ export function createCallAudio(
       unsubscribeFromPlayback ??=
         audioPlayer.playbackStore.subscribe(checkPlaybackEnd);
       clipCount += 1;
-      waitingClips.push(createClip(clipCount, segment));
-      captureStop.then(enqueueWaitingClips, onCaptureFailure);
+      pendingClips.push(createClip(clipCount, segment));
+      captureStop.then(enqueuePendingClips, onCaptureFailure);
     },
 
     stopPlayback() {
       unsubscribeFromPlayback?.();
       unsubscribeFromPlayback = null;
-      waitingClips = [];
+      pendingClips = [];
       audioPlayer.stop();
     },
   };

@@ -37,8 +37,8 @@ export function createCallController({services, store, caseId, onAudioFrame}) {
         onAudioFrame(samples);
       }
     },
-    onCaptureFailure: () => isCallLive(getCall()) && disconnect(),
-    onPlaybackEnd: () => dispatch({type: 'playbackEnded'}),
+    onCaptureFailure: () => isCallLive(getCall()) && disconnectCall(),
+    onPlaybackEnd: () => dispatchEvent({type: 'playbackEnded'}),
   });
 
   function restartSlowTimer() {
@@ -54,7 +54,7 @@ export function createCallController({services, store, caseId, onAudioFrame}) {
     }
   }
 
-  function dispatch(event) {
+  function dispatchEvent(event) {
     const previousPhase = getCall().phase;
     callStore.setState(reduceCall(getCall(), event));
     const {phase} = getCall();
@@ -73,26 +73,30 @@ export function createCallController({services, store, caseId, onAudioFrame}) {
     }
   }
 
+  function saveSecondsUsed() {
+    const {usage} = getCall();
+    if (usage) {
+      actions.setCoachSecondsUsed(caseId, usage.secondsUsed);
+    }
+  }
+
   /** Closes the socket. A live call fails with problem; one that has ended does not. */
-  function disconnect(problem = INTERRUPTED_PROBLEM) {
+  function disconnectCall(problem = INTERRUPTED_PROBLEM) {
     if (!abortController) {
       return;
     }
     abortController.abort();
     abortController = null;
     connection = null;
-    const call = getCall();
-    if (isCallLive(call)) {
-      if (call.usage) {
-        actions.setCoachSecondsUsed(caseId, call.usage.secondsUsed);
-      }
+    if (isCallLive(getCall())) {
+      saveSecondsUsed();
       if (isSessionFailure(problem)) {
         actions.failCoachSession(caseId);
       } else {
         actions.pauseCoachSession(caseId);
       }
     }
-    dispatch({type: 'disconnected', problem});
+    dispatchEvent({type: 'disconnected', problem});
     refreshUsage(services, store);
   }
 
@@ -112,11 +116,11 @@ export function createCallController({services, store, caseId, onAudioFrame}) {
   function handleMessage(message) {
     const {type, code} = message;
     if (type === 'error' && !TURN_ERROR_CODES.includes(code)) {
-      disconnect(getProblem(message));
+      disconnectCall(getProblem(message));
       return;
     }
     saveMessage(message);
-    dispatch(type === 'error' ? {type: 'turnError', code} : message);
+    dispatchEvent(type === 'error' ? {type: 'turnError', code} : message);
     // usage arrives every second, so it proves the connection but answers no turn.
     if (type !== 'usage' || !isAwaitingServer(getCall())) {
       restartSlowTimer();
@@ -124,7 +128,7 @@ export function createCallController({services, store, caseId, onAudioFrame}) {
     if (type === 'replySegment' && getCall().phase === 'speaking') {
       audio.playSegment(message);
     } else if (type === 'result') {
-      disconnect();
+      disconnectCall();
     }
   }
 
@@ -141,7 +145,7 @@ export function createCallController({services, store, caseId, onAudioFrame}) {
       const openedConnection = await openCallWithRetry(services, getSession(), {
         signal,
         onMessage: handleMessage,
-        onClose: () => disconnect(UNREACHABLE_PROBLEM),
+        onClose: () => disconnectCall(UNREACHABLE_PROBLEM),
       });
       if (!signal.aborted) {
         connection = openedConnection;
@@ -153,24 +157,24 @@ export function createCallController({services, store, caseId, onAudioFrame}) {
       }
     } catch (error) {
       if (!signal.aborted) {
-        disconnect(getProblem(error));
+        disconnectCall(getProblem(error));
       }
     }
   }
 
   function endTurn() {
     connection.endTurn();
-    dispatch({type: 'recordingEnded'});
+    dispatchEvent({type: 'recordingEnded'});
   }
 
   return {
     callStore,
     startCall,
-    disconnect,
+    disconnectCall,
 
     /** Reconnects a slow or failed call. While scoring, it leaves that to the Result. */
     retryCall() {
-      disconnect(UNREACHABLE_PROBLEM);
+      disconnectCall(UNREACHABLE_PROBLEM);
       if (getCall().phase === 'failed') {
         startCall();
       }
@@ -184,7 +188,7 @@ export function createCallController({services, store, caseId, onAudioFrame}) {
         connection.interruptReply();
       }
       if (phase === 'speaking' || phase === 'ready') {
-        dispatch({type: 'recordingStarted'});
+        dispatchEvent({type: 'recordingStarted'});
       } else if (phase === 'recording' && turnMode === 'autoTurn') {
         endTurn();
       }
@@ -200,19 +204,21 @@ export function createCallController({services, store, caseId, onAudioFrame}) {
 
     setTurnMode(turnMode) {
       connection?.setTurnMode(turnMode);
-      dispatch({type: 'turnModeChanged', turnMode});
+      dispatchEvent({type: 'turnModeChanged', turnMode});
     },
 
-    hangUp() {
+    hangUpCall() {
       if (!isCallLive(getCall())) {
         return;
       }
+      // The socket can close before callEnded reports the final count.
+      saveSecondsUsed();
       actions.endCoachSession(caseId);
-      dispatch({type: 'callEnded'});
+      dispatchEvent({type: 'callEnded'});
       if (connection) {
         connection.endSession();
       } else {
-        disconnect();
+        disconnectCall();
       }
     },
   };

@@ -219,7 +219,7 @@ describe('ending', () => {
     controller.pressTalk();
     await advanceTime(3000);
 
-    controller.hangUp();
+    controller.hangUpCall();
     server.emit('userTranscript', {text: 'Goodbye.'});
     server.endCall('hangUp');
 
@@ -230,7 +230,7 @@ describe('ending', () => {
   test('hanging up without a learner turn returns the case to briefed', async () => {
     const {controller, server, getSession} = await startLearnerTurn();
 
-    controller.hangUp();
+    controller.hangUpCall();
     server.endCall('hangUp');
 
     expect(getSession()).toMatchObject({state: 'briefed', turns: []});
@@ -241,17 +241,27 @@ describe('ending', () => {
     services.coachClient.setDelay(1000);
     const {controller, coachClient, getSession} = await startCall(services);
 
-    controller.hangUp();
+    controller.hangUpCall();
     await advanceTime(1000);
 
     expect(coachClient.calls[0].connection.startSession).not.toHaveBeenCalled();
     expect(getReopenStatus(getSession())).toBe('briefed');
   });
 
+  test('a socket that closes after the hang-up keeps the seconds used', async () => {
+    const {controller, server, getSession} = await startLearnerTurn();
+    await advanceTime(3000);
+    controller.hangUpCall();
+
+    server.dropConnection();
+
+    expect(getSession().secondsUsed).toBe(3);
+  });
+
   test('an evaluation error leaves the session unscored and not failed', async () => {
     const {controller, server, getSession} = await startLearnerTurn();
     server.emit('userTranscript', {text: 'Hello.'});
-    controller.hangUp();
+    controller.hangUpCall();
 
     server.emit('error', {code: 'evaluation_failed'});
 

@@ -30,10 +30,10 @@ export function useCallController(caseId) {
   useEffect(() => {
     controller.startCall();
   }, [controller]);
-  useStopOnLeave(controller.disconnect);
+  useStopOnLeave(controller.disconnectCall);
   useEffect(() => {
     if (!isOnline) {
-      controller.disconnect();
+      controller.disconnectCall();
     }
   }, [controller, isOnline]);
 

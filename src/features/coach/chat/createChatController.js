@@ -98,11 +98,12 @@ export function createChatController({services, store, caseId}) {
         onEnded({hasResult: true});
         return;
       }
-      // The final request gives the unused chat back. If it fails, the next start reuses it.
+      // The final request gives the unused chat back. Otherwise the next start reuses it.
       const reportEnd = () => onEnded({hasResult: false});
       sendRequest(options => coachClient.requestResult(session, options), {
         onResponse: reportEnd,
         onProblem: reportEnd,
+        onSlow: reportEnd,
       });
     },
   };

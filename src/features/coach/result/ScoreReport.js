@@ -19,9 +19,10 @@ import CorrectionCard from './CorrectionCard.js';
 const MAX_SCORE = 100;
 const GOOD_SCORE = 70;
 
-const END_REASON_TITLES = {
+const CALL_END_TITLES = {
   allowanceExhausted: 'The call ended because you used all your minutes',
   silenceTimeout: 'The call ended after a minute of silence',
+  turnLimit: 'The call ended because you used all your turns',
 };
 
 /** The score and corrections of a finished session; isNew celebrates them. */
@@ -75,8 +76,8 @@ const ScoreReport = ({coachCase, session, isNew}) => {
           style={styles.words}
         />
       </View>
-      {isNew && END_REASON_TITLES[endReason] && (
-        <Notice title={END_REASON_TITLES[endReason]} />
+      {isNew && coachCase.mode === 'call' && CALL_END_TITLES[endReason] && (
+        <Notice title={CALL_END_TITLES[endReason]} />
       )}
       {corrections.length === 0 ? (
         <ListItem
