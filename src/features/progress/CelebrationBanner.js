@@ -22,12 +22,11 @@ function getAppearance({achievementId}) {
   return {icon, color, message: `New achievement: ${title}`};
 }
 
-/** Ends where ScreenFrame's content starts, so it covers no control. */
+/** Starts below the status bar, and passes touches to the header beneath it. */
 const CelebrationBanner = ({celebration}) => {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const {top} = useSafeAreaInsets();
   const {icon, color, message} = getAppearance(celebration);
-  const top = Math.max(0, insets.top + spacing.md - BANNER_HEIGHT);
   useAnnouncement(message);
 
   useEffect(() => {

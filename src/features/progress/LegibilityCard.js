@@ -38,7 +38,7 @@ function describeWeek({startDate, legibility}) {
 }
 
 const LegibilityCard = () => {
-  const {device} = useServices();
+  const {device, handwritingRecognizer} = useServices();
   const {width} = useWindowDimensions();
   const handwritingByMonth = useAppStore(state => state.handwritingByMonth);
   const isHandwritingOn = useAppStore(state => state.settings.handwritingOn);
@@ -50,7 +50,11 @@ const LegibilityCard = () => {
     [handwritingByMonth, weekCount],
   );
   const isEmpty = weeks.length === 0;
-  const expectsPencil = isEmpty && device.isTablet && isHandwritingOn;
+  const expectsPencil =
+    isEmpty &&
+    device.isTablet &&
+    isHandwritingOn &&
+    handwritingRecognizer.getInputType() !== 'none';
   const {icon, title, subtitle, emptyMessage} =
     DETAILS_BY_METHOD[expectsPencil ? 'pencil' : method];
   const description = isEmpty

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {notificationAsync} from 'expo-haptics';
 import {answerLesson} from '../../../dev/seeds/answerLesson.js';
+import {createTestServices} from '../../../test/createTestServices.js';
 import {advanceTime, renderApp} from '../../../test/renderApp.js';
 import {ACHIEVEMENTS} from '../../domain/progress/achievements.js';
 import {ACHIEVEMENT_DETAILS} from './achievementDetails.js';
@@ -32,8 +33,8 @@ function addTwoWeeksOfSamples(store) {
   });
 }
 
-async function openProgress(seed) {
-  const app = await renderApp({seed});
+async function openProgress(seed, services) {
+  const app = await renderApp({seed, services});
   await app.user.press(screen.getByRole('tab', {name: 'Progress'}));
   return app;
 }
@@ -65,6 +66,23 @@ describe('Progress', () => {
       screen.getByRole('img', {name: /^Spelling accuracy\. Write a word/}),
     ).toBeOnTheScreen();
   });
+
+  test.each([
+    ['canvas', 'Handwriting'],
+    ['none', 'Spelling accuracy'],
+  ])(
+    'on a tablet with the input type %s, the empty chart is titled %s',
+    async (inputType, expectedTitle) => {
+      const services = createTestServices({isTablet: true});
+      services.handwritingRecognizer.simulationStore.setState({inputType});
+
+      await openProgress(undefined, services);
+
+      expect(
+        screen.getByRole('img', {name: new RegExp(`^${expectedTitle}`)}),
+      ).toBeOnTheScreen();
+    },
+  );
 
   test('the longest streak outlasts the current one', async () => {
     await openProgress(store =>
