@@ -6,7 +6,7 @@ const INVISIBLE_CHARACTERS =
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
 /** Folds case, character width, quote and dash style, and whitespace. */
-export function normalizeCharacters(text) {
+function normalizeCharacters(text) {
   return (
     text
       // Precedes NFKC, which would split the acute accent into two characters.

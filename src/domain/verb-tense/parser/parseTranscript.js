@@ -3,14 +3,14 @@ import {removeFillers, removeRepeats} from './disfluencies.js';
 import {getGroupTense} from './groupTense.js';
 import {addTags, addVerbForms} from './tagTokens.js';
 import {addTimeContext} from './timeContext.js';
-import {tokenize} from './tokenize.js';
+import {tokenizeTranscript} from './tokenizeTranscript.js';
 import {getLemma, linkTokens} from './tokens.js';
 import {findVerbGroups} from './verbGroups.js';
 
 const MAX_APOLOGY_DISTANCE = 4;
 
 function readTokens(transcript) {
-  const spokenTokens = removeFillers(tokenize(transcript));
+  const spokenTokens = removeFillers(tokenizeTranscript(transcript));
   addVerbForms(spokenTokens);
   const tokens = removeRepeats(spokenTokens);
   linkTokens(tokens);

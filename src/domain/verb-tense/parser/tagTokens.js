@@ -53,7 +53,7 @@ export function addVerbForms(tokens) {
   }
 }
 
-function expandS(token) {
+function expandCliticS(token) {
   const verb = skipAdverbs(token, 'next');
   if (verb.word === 'been' || verb.word === 'got') {
     return 'has';
@@ -69,7 +69,7 @@ function expandS(token) {
     : 'is';
 }
 
-function expandD(token) {
+function expandCliticD(token) {
   const verb = skipAdverbs(token, 'next');
   const isPerfect = hasForm(verb, 'participle') && !hasForm(verb, 'base');
   return isPerfect || verb.word === 'better' ? 'had' : 'would';
@@ -79,7 +79,7 @@ function expandD(token) {
 function resolveWord(token) {
   const {word, previous, next} = token;
   if (word === "'d") {
-    setWord(token, expandD(token));
+    setWord(token, expandCliticD(token));
   } else if (word === 'it' && IT_DEPARTMENT_CUES.has(previous.word)) {
     token.word = 'IT';
   } else if (word === 'am' && /^\d/.test(previous.word) && next.word !== 'i') {
@@ -101,6 +101,6 @@ export function addTags(tokens) {
     tokens[index].tag = tag;
   });
   for (const token of tokens.filter(({word}) => word === "'s")) {
-    setWord(token, expandS(token));
+    setWord(token, expandCliticS(token));
   }
 }

@@ -24,7 +24,7 @@ export function getFiniteForm(lemma, tense, subject) {
 }
 
 /** Returns [auxiliary, verb] for lemma in tense; auxiliary is '' if none is needed. */
-function conjugate(lemma, tense, subject, needsAuxiliary) {
+function conjugateLemma(lemma, tense, subject, needsAuxiliary) {
   if (tense === 'futureWill' || tense === 'conditional') {
     return [tense === 'futureWill' ? 'will' : 'would', lemma];
   }
@@ -40,18 +40,23 @@ function conjugate(lemma, tense, subject, needsAuxiliary) {
     : ['', getFiniteForm(lemma, tense, subject)];
 }
 
-function conjugateFor(group, token, tense) {
+function conjugateGroupVerb(group, token, tense) {
   const {verbs, firstToken, isInverted, subject} = group;
   const isNegative =
     (verbs[0].next.word === 'not' && group.lastToken !== verbs[0]) ||
     firstToken.word === 'not';
-  return conjugate(getLemma(token), tense, subject, isNegative || isInverted);
+  return conjugateLemma(
+    getLemma(token),
+    tense,
+    subject,
+    isNegative || isInverted,
+  );
 }
 
 /** Returns the edits that put the second verb of group into tense. */
 export function replaceAuxiliary(group, tense) {
   const [head, second] = group.verbs;
-  const [auxiliary, verb] = conjugateFor(group, second, tense);
+  const [auxiliary, verb] = conjugateGroupVerb(group, second, tense);
   return [
     [head, auxiliary],
     [second, verb],
@@ -73,7 +78,7 @@ export function changeTense(group, tense) {
     return replaceAuxiliary(group, tense);
   }
   const [head] = group.verbs;
-  const [auxiliary, verb] = conjugateFor(group, head, tense);
+  const [auxiliary, verb] = conjugateGroupVerb(group, head, tense);
   if (group.firstToken.word === 'not') {
     return [
       [group.firstToken, `${auxiliary} not`],

@@ -39,7 +39,7 @@ function getPause(gap, previousWord) {
  * Splits transcript into lowercase tokens; a contraction gives two. pause is
  * the punctuation before a token: 'sentence', 'comma' or null.
  */
-export function tokenize(transcript) {
+export function tokenizeTranscript(transcript) {
   const tokens = [];
   for (const {0: text, index} of transcript.matchAll(WORD_PATTERN)) {
     const previous = tokens.at(-1);
