@@ -10,6 +10,17 @@ import {
   removeAnswer,
 } from '../../domain/lessonProgress.js';
 
+export function selectAnswer(state, {id, lessonId}) {
+  return state.lessonsById[lessonId]?.answers[id];
+}
+
+/** Ignores a draft older than the answer, which a kill between two writes leaves behind. */
+export function selectDraft(state, step) {
+  const draft = state.draftsByStepId[step.id];
+  const isStale = draft?.attemptCount < selectAnswer(state, step)?.attempts;
+  return isStale ? undefined : draft;
+}
+
 export function createLessonSlice(set, get) {
   function updateLesson(lessonId, getNextRecord) {
     const {lessonsById} = get();
@@ -25,11 +36,10 @@ export function createLessonSlice(set, get) {
     });
   }
 
-  function getAttemptCount({id, lessonId}) {
-    const {draftsByStepId, lessonsById} = get();
+  function getAttemptCount(step) {
     return (
-      draftsByStepId[id]?.attemptCount ??
-      lessonsById[lessonId]?.answers[id]?.attempts ??
+      selectDraft(get(), step)?.attemptCount ??
+      selectAnswer(get(), step)?.attempts ??
       0
     );
   }
@@ -46,6 +56,8 @@ export function createLessonSlice(set, get) {
   function saveAnswer(step, {response, correct, score}, attempts) {
     const {id: stepId, lessonId, payload} = step;
     const completedAt = new Date().toISOString();
+    // Another attempt at an answered step is practice and implies no mistake.
+    const hasEarlierMistake = attempts > 1 && !selectAnswer(get(), step);
     const answer = {
       id: randomUUID(),
       lessonId,
@@ -61,7 +73,7 @@ export function createLessonSlice(set, get) {
     );
     deleteDraft(stepId);
     if (payload.word) {
-      get().unlockWord(payload.word, {isMissed: !correct || attempts > 1});
+      get().unlockWord(payload.word, {isMissed: !correct || hasEarlierMistake});
     }
   }
 
@@ -70,11 +82,14 @@ export function createLessonSlice(set, get) {
       setDraft(step.id, {response, attemptCount: getAttemptCount(step)});
     },
 
-    /** Counts a graded attempt, and saves it as the answer when it is conclusive. */
+    /** Counts a graded attempt. A conclusive one, or one at an answered step, is saved. */
     submitAttempt(step, attempt) {
       const attemptCount =
         getAttemptCount(step) + 1 + (attempt.retryCount ?? 0);
-      if (isAttemptConclusive(attempt, attemptCount)) {
+      if (
+        selectAnswer(get(), step) ||
+        isAttemptConclusive(attempt, attemptCount)
+      ) {
         saveAnswer(step, attempt, attemptCount);
       } else {
         setDraft(step.id, {response: attempt.response, attemptCount});

@@ -1,9 +1,13 @@
 import Button from '../../../components/Button.js';
 import Footer from '../../../components/Footer.js';
 
-const CheckFooter = ({isDisabled, onCheck}) => (
+/** onContinue is given while the learner edits a step that is already answered. */
+const CheckFooter = ({isDisabled, onCheck, onContinue}) => (
   <Footer>
     <Button label="Check" isDisabled={isDisabled} onPress={() => onCheck()} />
+    {onContinue && (
+      <Button variant="link" label="Continue" onPress={onContinue} />
+    )}
   </Footer>
 );
 

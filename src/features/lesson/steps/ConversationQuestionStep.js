@@ -67,7 +67,11 @@ const ConversationQuestionStep = ({step, onContinue}) => {
         onContinue={isAnswered && onContinue}
       />
     ) : (
-      <CheckFooter isDisabled={!canCheck} onCheck={checkResponse} />
+      <CheckFooter
+        isDisabled={!canCheck}
+        onCheck={checkResponse}
+        onContinue={isAnswered && onContinue}
+      />
     );
   };
 

@@ -37,7 +37,7 @@ const WordCard = ({word, isCovered, onUncover}) => {
             style={[StyleSheet.absoluteFill, styles.cover]}>
             <Icon icon={Eye} color="link" size={28} />
             <AppText variant="bodyBold" color="link">
-              Tap to see the word
+              Show the word
             </AppText>
           </Touchable>
         )}

@@ -89,7 +89,11 @@ const WordIntroStep = ({step, onContinue}) => {
       onContinue={isAnswered && onContinue}
     />
   ) : (
-    <CheckFooter isDisabled={!canCheck} onCheck={form.requestCheck} />
+    <CheckFooter
+      isDisabled={!canCheck}
+      onCheck={form.requestCheck}
+      onContinue={isAnswered && onContinue}
+    />
   );
 
   return (

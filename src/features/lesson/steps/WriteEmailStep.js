@@ -69,6 +69,7 @@ const WriteEmailStep = ({step, onContinue}) => {
     <CheckFooter
       isDisabled={response.text.trim() === ''}
       onCheck={checkResponse}
+      onContinue={isAnswered && onContinue}
     />
   );
 

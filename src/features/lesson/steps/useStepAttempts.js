@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {gradeResponse} from '../../../domain/gradeResponse.js';
 import {playResultHaptic} from '../../../services/haptics.js';
+import {selectAnswer, selectDraft} from '../../../store/slices/lessonSlice.js';
 import {useAppStore} from '../../../store/StoreContext.js';
 
 /**
@@ -9,10 +10,8 @@ import {useAppStore} from '../../../store/StoreContext.js';
  * learner edits, and starts as the saved answer on a completed step.
  */
 export function useStepAttempts(step, emptyResponse) {
-  const answer = useAppStore(
-    state => state.lessonsById[step.lessonId]?.answers[step.id],
-  );
-  const draft = useAppStore(state => state.draftsByStepId[step.id]);
+  const answer = useAppStore(state => selectAnswer(state, step));
+  const draft = useAppStore(state => selectDraft(state, step));
   const saveDraft = useAppStore(state => state.saveDraft);
   const submitAttempt = useAppStore(state => state.submitAttempt);
   const [attempt, setAttempt] = useState(answer && !draft ? answer : null);
