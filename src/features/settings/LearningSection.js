@@ -17,7 +17,9 @@ const GOAL_OPTIONS = DAILY_GOAL_MINUTES.map(minutes => ({
 
 const LearningSection = () => {
   const colors = useColors();
-  const {isTablet} = useServices().device;
+  const {device, handwritingRecognizer} = useServices();
+  const isHandwritingSupported =
+    device.isTablet && handwritingRecognizer.getInputType() !== 'none';
   const {dailyGoalMin, handwritingOn} = useAppStore(state => state.settings);
   const setDailyGoal = useAppStore(state => state.setDailyGoal);
   const setHandwritingOn = useAppStore(state => state.setHandwritingOn);
@@ -39,7 +41,7 @@ const LearningSection = () => {
           onChange={setDailyGoal}
         />
       </View>
-      {isTablet && (
+      {isHandwritingSupported && (
         <SettingsRow
           icon={PenLine}
           color="violet"
@@ -47,7 +49,7 @@ const LearningSection = () => {
           subtitle="Write new words with a stylus"
           trailing={
             <Switch
-              aria-label="Handwriting"
+              accessibilityLabel="Handwriting"
               value={handwritingOn}
               onValueChange={setHandwritingOn}
               trackColor={{false: colors.track, true: colors.primary}}

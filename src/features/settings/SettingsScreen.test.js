@@ -26,6 +26,15 @@ test('a phone has no handwriting toggle', async () => {
   expect(screen.queryByText('Handwriting')).toBeNull();
 });
 
+test('a tablet without handwriting input has no handwriting toggle', async () => {
+  const services = createTestServices({isTablet: true});
+  services.handwritingRecognizer.simulationStore.setState({inputType: 'none'});
+
+  await openSettings({services});
+
+  expect(screen.queryByText('Handwriting')).toBeNull();
+});
+
 test('a tablet stores the handwriting toggle', async () => {
   const services = createTestServices({isTablet: true});
   const {readStoredState} = await openSettings({services});
