@@ -4,6 +4,7 @@ import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import IconTile from '../../components/IconTile.js';
+import LearningTimer from '../../components/LearningTimer.js';
 import ListItem from '../../components/ListItem.js';
 import Row from '../../components/Row.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
@@ -84,27 +85,29 @@ const FluencyLabScreen = ({navigation, route}) => {
   );
 
   return (
-    <ScreenFrame
-      header={
-        <AppText variant="title" role="heading">
-          Fluency Lab
-        </AppText>
-      }>
-      <FlatList
-        ref={listRef}
-        data={sessions}
-        renderItem={({item}) => (
-          <SessionRow
-            session={item}
-            todayDate={todayDate}
-            onPress={openResult}
-          />
-        )}
-        ListHeaderComponent={listHeader}
-        ListEmptyComponent={NoSessions}
-        contentContainerStyle={styles.content}
-      />
-    </ScreenFrame>
+    <LearningTimer>
+      <ScreenFrame
+        header={
+          <AppText variant="title" role="heading">
+            Fluency Lab
+          </AppText>
+        }>
+        <FlatList
+          ref={listRef}
+          data={sessions}
+          renderItem={({item}) => (
+            <SessionRow
+              session={item}
+              todayDate={todayDate}
+              onPress={openResult}
+            />
+          )}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={NoSessions}
+          contentContainerStyle={styles.content}
+        />
+      </ScreenFrame>
+    </LearningTimer>
   );
 };
 
