@@ -25,10 +25,6 @@ const PurchaseSuccess = ({plan, destination}) => {
   }, []);
 
   const leavePaywall = () => {
-    // The second press of a double tap arrives when the screen has lost focus.
-    if (!navigation.isFocused()) {
-      return;
-    }
     navigation.goBack();
     // Unlike replace, this opens no second copy of the screen below the Paywall.
     if (destination) {

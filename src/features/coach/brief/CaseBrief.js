@@ -99,10 +99,8 @@ const CaseBrief = ({coachCase, session, wasCallSilent}) => {
   }
 
   function endSession() {
-    if (navigation.isFocused()) {
-      store.getState().endCoachSession(caseId);
-      navigation.replace(ROUTES.coachResult, {caseId});
-    }
+    store.getState().endCoachSession(caseId);
+    navigation.replace(ROUTES.coachResult, {caseId});
   }
 
   return (

@@ -45,7 +45,7 @@ const CallFooter = ({call, session, controller}) => {
           <Button
             label="Close"
             variant="surface"
-            onPress={() => navigation.isFocused() && navigation.goBack()}
+            onPress={() => navigation.goBack()}
             style={styles.button}
           />
           <Button

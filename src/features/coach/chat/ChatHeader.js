@@ -24,7 +24,7 @@ const ChatHeader = ({coachCase, turns, statusText, onOpenCase, onEnd}) => {
             icon={ChevronLeft}
             label="Back"
             background="transparent"
-            onPress={() => navigation.isFocused() && navigation.goBack()}
+            onPress={() => navigation.goBack()}
           />
         </View>
         {width / fontScale >= MIN_WIDTH_FOR_PORTRAIT && (

@@ -97,7 +97,7 @@ const SessionResult = ({coachCase, session, isNew}) => {
           <Button
             label={isFinished ? 'Done' : 'Come back later'}
             variant={isFinished ? 'primary' : 'surface'}
-            onPress={() => navigation.isFocused() && navigation.goBack()}
+            onPress={() => navigation.goBack()}
           />
         </Footer>
         {reportedText && (
