@@ -56,15 +56,12 @@ const FluencyResultScreen = ({navigation, route}) => {
   const retryAction = {
     label: 'Try this prompt again',
     icon: RotateCcw,
-    onPress: () =>
-      navigation.isFocused() &&
-      navigation.replace(ROUTES.fluencySession, {tense, prompt}),
+    onPress: () => navigation.replace(ROUTES.fluencySession, {tense, prompt}),
   };
   const nextPromptAction = {
     label: 'Try another prompt',
     icon: Mic,
     onPress: () =>
-      navigation.isFocused() &&
       navigation.popTo(ROUTES.tabs, {
         screen: ROUTES.fluencyLab,
         params: {tense},

@@ -26,7 +26,7 @@ const StepHeader = ({step, onShowStep, onRepeat}) => {
         icon={X}
         label="Close lesson"
         background="transparent"
-        onPress={() => navigation.isFocused() && navigation.goBack()}
+        onPress={() => navigation.goBack()}
       />
       <IconButton
         icon={ArrowLeft}

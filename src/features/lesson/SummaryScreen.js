@@ -60,7 +60,6 @@ const SummaryScreen = ({navigation, route}) => {
       subtitle={payload.clip?.text}
       leading={<IconTile icon={STEP_TYPES[type].icon} size={44} />}
       onPress={() =>
-        navigation.isFocused() &&
         navigation.replace(ROUTES.lesson, {lessonId, stepIndex: order})
       }
     />

@@ -42,7 +42,7 @@ export function useLessonNavigation(lessonId, initialStepIndex) {
     if (nextStepIndex !== undefined) {
       store.getState().skipStep(steps[nextStepIndex - 1]);
       setStepIndex(nextStepIndex);
-    } else if (navigation.isFocused()) {
+    } else {
       navigation.replace(ROUTES.summary, {lessonId});
     }
   }

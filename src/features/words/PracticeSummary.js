@@ -65,10 +65,7 @@ const PracticeSummary = ({results, onPracticeMore}) => {
           onPress={onPracticeMore}
         />
       )}
-      <Button
-        label="Done"
-        onPress={() => navigation.isFocused() && navigation.goBack()}
-      />
+      <Button label="Done" onPress={() => navigation.goBack()} />
     </Footer>
   );
 
