@@ -1,9 +1,8 @@
-import {useFonts} from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import {StatusBar} from 'expo-status-bar';
 import {useEffect, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {
   SafeAreaProvider,
@@ -15,7 +14,6 @@ import RootNavigator from './src/navigation/RootNavigator.js';
 import {ServicesContext} from './src/services/ServicesContext.js';
 import {createAppStore} from './src/store/createAppStore.js';
 import {StoreContext} from './src/store/StoreContext.js';
-import {fontAssets} from './src/theme/index.js';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -27,9 +25,8 @@ const App = ({services}) => {
   const [store] = useState(() => createAppStore(services.storage));
   const hydrationStatus = useStore(store, state => state.hydrationStatus);
   const {hydrate} = store.getState();
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isLoading =
-    hydrationStatus === 'loading' || !(areFontsLoaded || fontError);
+
+  const isLoading = hydrationStatus === 'loading';
 
   useEffect(() => {
     hydrate();
@@ -52,18 +49,16 @@ const App = ({services}) => {
     );
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider preload={false}>
-          <ServicesContext value={services}>
-            <StoreContext value={store}>
-              <StatusBar style="auto" />
-              {!isLoading && content}
-            </StoreContext>
-          </ServicesContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider preload={false}>
+        <ServicesContext value={services}>
+          <StoreContext value={store}>
+            <StatusBar style="auto" />
+            {!isLoading && content}
+          </StoreContext>
+        </ServicesContext>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 };
 

@@ -22,6 +22,12 @@ const COLLECTED_DATA_TYPES = [
   ],
 }));
 
+const FONT_FILES = [
+  'nunito/600SemiBold/Nunito_600SemiBold.ttf',
+  'nunito/800ExtraBold/Nunito_800ExtraBold.ttf',
+  'inter/400Regular/Inter_400Regular.ttf',
+];
+
 /** rootPath leads from the Expo project root to the repository root. */
 export function createAppConfig(rootPath) {
   const getAssetPath = fileName => `${rootPath}/assets/${fileName}`;
@@ -63,6 +69,15 @@ export function createAppConfig(rootPath) {
       ],
     },
     plugins: [
+      [
+        'expo-font',
+        {
+          fonts: FONT_FILES.map(
+            fileName =>
+              `${rootPath}/node_modules/@expo-google-fonts/${fileName}`,
+          ),
+        },
+      ],
       [
         'expo-audio',
         {

@@ -40,7 +40,7 @@ const restrictImports = (files, directories, ...extraPatterns) => ({
 export default [
   {
     ignores: [
-      'build/',
+      '**/build/',
       'content/generated/',
       '.cache/',
       '**/.expo/',
@@ -59,7 +59,7 @@ export default [
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],
     },
   },
-  {files: ['test/**'], languageOptions: {globals: globals.jest}},
+  {files: ['test/**', 'bench/app/**'], languageOptions: {globals: globals.jest}},
   restrictImports(['index.js', 'App.js', 'src/**', 'modules/**'], ['server']),
   restrictImports(['src/navigation/*'], ['server'], {
     ...featureInternalsPattern,

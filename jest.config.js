@@ -8,7 +8,7 @@ const [expoIgnorePattern, ...otherIgnorePatterns] =
   expoPreset.transformIgnorePatterns;
 
 const sharedOptions = {
-  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/.cache/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?build/', '<rootDir>/.cache/'],
   moduleNameMapper: {'\\.mp3$': '<rootDir>/test/setup/audioAsset.cjs'},
   transformIgnorePatterns: [
     expoIgnorePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),

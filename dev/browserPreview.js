@@ -1,5 +1,7 @@
+import {loadAsync as loadFonts} from 'expo-font';
 import {Dimensions} from 'react-native';
 import {createFakeHandwriting} from '../test/fakes/FakeHandwriting.js';
+import {BROWSER_FONTS} from './browserFonts.js';
 import {useDevStore} from './devStore.js';
 import {createFakeMicrophone} from './FakeMicrophone.js';
 import {createFakeSpeechRecognizer} from './FakeSpeechRecognizer.js';
@@ -47,6 +49,7 @@ export async function prepareBrowserPreview(services) {
     isPermissionDenied: query.permission === 'denied',
     areToolsHidden: query.tools === 'hidden',
   });
+  await loadFonts(BROWSER_FONTS);
   if (query.scenario) {
     await applyScenario(services, query);
     // A reload then continues from the stored records.

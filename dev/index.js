@@ -1,5 +1,3 @@
-// Installs the browser's Expo runtime, which the services below need at creation.
-import 'expo-modules-core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {registerRootComponent} from 'expo';
 import {Platform} from 'react-native';

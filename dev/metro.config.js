@@ -1,7 +1,7 @@
 import path from 'node:path';
-import {createMetroConfig} from '../metro.config.js';
+import {getDefaultConfig} from 'expo/metro-config.js';
 
 export default {
-  ...createMetroConfig(import.meta.dirname),
+  ...getDefaultConfig(import.meta.dirname),
   watchFolders: [path.dirname(import.meta.dirname)],
 };

@@ -9,14 +9,13 @@ import Row from './Row.js';
 /** A header that leaves the screen, as "Close" or "Back"; children follow the title. */
 const BackHeader = ({title, isClose, children}) => {
   const navigation = useNavigation();
-  // The second press of a double tap arrives when the screen has lost focus.
-  const leaveScreen = () => navigation.isFocused() && navigation.goBack();
+
   return (
     <Row isSpread>
       <IconButton
         icon={isClose ? X : ArrowLeft}
         label={isClose ? 'Close' : 'Back'}
-        onPress={leaveScreen}
+        onPress={() => navigation.goBack()}
       />
       {title && (
         <AppText variant="heading" role="heading" style={styles.title}>

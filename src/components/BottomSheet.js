@@ -6,11 +6,13 @@ import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
 import SheetPanel from './SheetPanel.js';
+import {useGuardedPress} from './useGuardedPress.js';
 
 /** A modal sheet that is open for as long as it is rendered. */
 const BottomSheet = ({title, onClose, children}) => {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
+  const handleScrimPress = useGuardedPress(onClose, title);
   return (
     <Modal
       transparent
@@ -19,12 +21,14 @@ const BottomSheet = ({title, onClose, children}) => {
       aria-label={title}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}>
-      <View style={[styles.scrim, {paddingTop: top + spacing.xxl}]}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, {paddingTop: top + spacing.xxl}]}>
         <Pressable
           accessible={false}
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={onClose}
+          onPress={handleScrimPress}
         />
         <SheetPanel>
           <Row isSpread>

@@ -23,7 +23,9 @@ const LearningTimer = ({lessonId, children}) => {
 
   useFocusEffect(
     useCallback(() => {
-      counter.start();
+      if (AppState.currentState !== 'background') {
+        counter.start();
+      }
       const unsubscribeFromPlayback = audioPlayer.playbackStore.subscribe(
         counter.reportInput,
       );

@@ -32,6 +32,7 @@ const TextField = ({
   isLabelHidden,
   status,
   errorMessage,
+  value,
   maxLength,
   leading,
   trailing,
@@ -57,7 +58,8 @@ const TextField = ({
 
   const handleChangeText = text => {
     reportInput();
-    const exceedsLimit = text.length > maxLength;
+    // Dictated text can already be past the limit, and must stay editable.
+    const exceedsLimit = text.length > Math.max(maxLength, value?.length ?? 0);
     setIsTooLong(exceedsLimit);
     if (!exceedsLimit) {
       onChangeText(text);
@@ -79,6 +81,7 @@ const TextField = ({
         <TextInput
           {...UNASSISTED_INPUT_PROPS}
           aria-label={label}
+          value={value}
           multiline={multiline}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}

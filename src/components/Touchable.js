@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {durations} from '../theme/index.js';
+import {useGuardedPress} from './useGuardedPress.js';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -16,17 +17,20 @@ const Touchable = ({
   label,
   isDisabled = false,
   style,
+  onPress,
   onPressIn,
   onPressOut,
   ...pressableProps
 }) => {
   const [isPressed, setIsPressed] = useState(false);
+  const handlePress = useGuardedPress(onPress, label);
   const isMotionReduced = useReducedMotion();
   return (
     <AnimatedPressable
       role={role}
       aria-label={label}
       disabled={isDisabled}
+      onPress={handlePress}
       onPressIn={event => {
         setIsPressed(true);
         onPressIn?.(event);

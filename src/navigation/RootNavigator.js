@@ -5,6 +5,7 @@ import {ROUTES} from '../config/routeNames.js';
 import {OnboardingScreen} from '../features/onboarding/index.js';
 import {useEntitlementSync} from '../features/paywall/index.js';
 import {Celebrations} from '../features/progress/index.js';
+import {useServices} from '../services/ServicesContext.js';
 import {useAppStore} from '../store/StoreContext.js';
 import {useColors} from '../theme/index.js';
 import {STACK_SCREENS} from './stackScreens.js';
@@ -14,7 +15,11 @@ const Stack = createNativeStackNavigator();
 
 const SCREEN_OPTIONS = {headerShown: false, freezeOnBlur: true};
 
+// In landscape, a phone's keyboard leaves no room for a step.
+const PHONE_SCREEN_OPTIONS = {...SCREEN_OPTIONS, orientation: 'portrait_up'};
+
 const RootNavigator = () => {
+  const {isTablet} = useServices().device;
   const colors = useColors();
   const isOnboarded = useAppStore(state => state.settings.freeFieldId !== null);
   const theme = useMemo(
@@ -28,7 +33,8 @@ const RootNavigator = () => {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={isTablet ? SCREEN_OPTIONS : PHONE_SCREEN_OPTIONS}>
         {isOnboarded ? (
           <>
             <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />

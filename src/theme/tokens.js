@@ -1,3 +1,5 @@
+import {Platform} from 'react-native';
+
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32};
 
 export const radii = {card: 28, listItem: 20, button: 16, round: 999};
@@ -8,14 +10,20 @@ export const SCREEN_MARGIN = 20;
 export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 
-export const fontFamilies = {
-  regular: 'Nunito_600SemiBold',
-  bold: 'Nunito_800ExtraBold',
-  // Nunito lacks the IPA glyphs.
-  ipa: 'Inter_400Regular',
-};
-
-const {regular, bold, ipa} = fontFamilies;
+// iOS finds an embedded font by its PostScript name, Android by its file name.
+// IPA is set in Inter, because Nunito lacks the glyphs.
+const {regular, bold, ipa} = Platform.select({
+  ios: {
+    regular: 'Nunito-SemiBold',
+    bold: 'Nunito-ExtraBold',
+    ipa: 'Inter-Regular',
+  },
+  default: {
+    regular: 'Nunito_600SemiBold',
+    bold: 'Nunito_800ExtraBold',
+    ipa: 'Inter_400Regular',
+  },
+});
 
 export const typography = {
   display: {fontFamily: bold, fontSize: 40, lineHeight: 46},

@@ -1,6 +1,9 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 import Animated, {useAnimatedProps} from 'react-native-reanimated';
 import Svg, {G, Path} from 'react-native-svg';
 import {createStylesHook, radii, useColors} from '../../theme/index.js';
@@ -24,33 +27,37 @@ const InkCanvas = ({label, ruling, status, strokes, ...gestureOptions}) => {
   }));
 
   return (
-    <GestureDetector gesture={gesture.withTestId(label)}>
-      <View
-        accessible
-        role="img"
-        aria-label={`${label}, writing area`}
-        style={[styles.canvas, styles[status], {height: ruling.height}]}>
-        <RuledLines lineCount={ruling.lineCount} />
-        <Svg width="100%" height="100%" style={styles.ink}>
-          <G
-            fill="none"
-            stroke={colors.textPrimary}
-            strokeWidth={STROKE_WIDTH}
-            strokeLinecap="round"
-            strokeLinejoin="round">
-            {strokes.map((points, index) => (
-              <StrokePath key={index} points={points} />
-            ))}
-            <AnimatedPath animatedProps={livePathProps} />
-          </G>
-        </Svg>
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView style={styles.root}>
+      <GestureDetector gesture={gesture.withTestId(label)}>
+        <View
+          accessible
+          role="img"
+          aria-label={`${label}, writing area`}
+          style={[styles.canvas, styles[status], {height: ruling.height}]}>
+          <RuledLines lineCount={ruling.lineCount} />
+          <Svg width="100%" height="100%" style={styles.ink}>
+            <G
+              fill="none"
+              stroke={colors.textPrimary}
+              strokeWidth={STROKE_WIDTH}
+              strokeLinecap="round"
+              strokeLinejoin="round">
+              {strokes.map((points, index) => (
+                <StrokePath key={index} points={points} />
+              ))}
+              <AnimatedPath animatedProps={livePathProps} />
+            </G>
+          </Svg>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 };
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
+    // Replaces the root view's default of flex: 1.
+    root: {flexGrow: 0},
     canvas: {
       overflow: 'hidden',
       borderRadius: radii.listItem,

@@ -7,7 +7,7 @@ import which from 'which';
 
 const PREVIEW_DIRECTORY = path.join(
   import.meta.dirname,
-  '../../../build/preview',
+  '../../../dev/build',
 );
 const LOAD_TIMEOUT_MS = 180 * 1000;
 const ACTION_TIMEOUT_MS = 30 * 1000;

@@ -2,7 +2,8 @@ import {Inter_400Regular} from '@expo-google-fonts/inter/400Regular';
 import {Nunito_600SemiBold} from '@expo-google-fonts/nunito/600SemiBold';
 import {Nunito_800ExtraBold} from '@expo-google-fonts/nunito/800ExtraBold';
 
-export const fontAssets = {
+/** A phone build embeds these through the expo-font config plugin. */
+export const BROWSER_FONTS = {
   Inter_400Regular,
   Nunito_600SemiBold,
   Nunito_800ExtraBold,
