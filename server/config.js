@@ -30,6 +30,13 @@ function isSecureUrl(text) {
   );
 }
 
+function isAddressList(text) {
+  const addressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+  return text
+    .split(',')
+    .every(item => addressSchema.safeParse(item.trim()).success);
+}
+
 function parsePrivateKey(pem, keyType) {
   try {
     // Many secret stores hold a PEM on one line, with "\n" for its line breaks.
@@ -85,7 +92,12 @@ const serverSchema = modelSchema.extend({
     .min(0)
     .max(65535)
     .default(8787),
-  TRUSTED_PROXIES: textSchema.optional(),
+  TRUSTED_PROXIES: textSchema
+    .refine(
+      isAddressList,
+      'must be IP addresses or CIDR ranges, separated by commas',
+    )
+    .optional(),
   APPLE_ISSUER_ID: textSchema.optional(),
   APPLE_KEY_ID: textSchema.optional(),
   APPLE_PRIVATE_KEY: textSchema

@@ -1,4 +1,4 @@
-import {createInvalidPurchaseError} from '../../server/purchases/storeRequests.js';
+import {createInvalidPurchaseError} from '../../server/purchases/purchaseErrors.js';
 
 const TOKEN_PATTERN = /^fake:(pro|proAI):(week|month|year):(.+)$/;
 const ANCHOR_TIME = Date.UTC(2026, 0, 1);

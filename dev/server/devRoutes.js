@@ -31,7 +31,7 @@ async function setUsage(database, subscriberId, {minutesUsed, chatsUsed}) {
     await database.query(
       `UPDATE cycles
        SET call_seconds = COALESCE(round($3::numeric * 60), call_seconds),
-           chat_count = COALESCE($4, chat_count)
+           chat_count = COALESCE($4, chat_count), chat_limit = NULL
        WHERE subscriber_key = $1 AND cycle_start = $2`,
       [subscriberId, cycle.start, minutesUsed, chatsUsed],
     );

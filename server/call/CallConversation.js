@@ -1,6 +1,23 @@
 import {limitReplyLength, truncateTurn} from '../conversation/turns.js';
 import {splitSentences} from './splitSentences.js';
 
+/** Calls `onClip` in sentence order. Rejects on a failed clip even if `sentences` stalls. */
+function deliverClips(sentences, getClip, onClip) {
+  return new Promise((resolve, reject) => {
+    async function queueDeliveries() {
+      let delivery = Promise.resolve();
+      for await (const text of sentences) {
+        delivery = Promise.all([getClip(text), delivery]).then(([clip]) =>
+          onClip(text, clip),
+        );
+        delivery.catch(reject);
+      }
+      await delivery;
+    }
+    queueDeliveries().then(resolve, reject);
+  });
+}
+
 /** A call's transcript, and the model requests that extend it. */
 export class CallConversation {
   #coachModel;
@@ -48,18 +65,12 @@ export class CallConversation {
       getClip,
     );
     const deliveredSentences = [];
-    let delivery = Promise.resolve();
     try {
-      for await (const text of sentences) {
-        delivery = Promise.all([getClip(text), delivery]).then(([clip]) => {
-          signal.throwIfAborted();
-          deliveredSentences.push(text);
-          onSegment(text, clip);
-        });
-        // A failure is awaited after the loop and must not be unhandled until then.
-        delivery.catch(() => {});
-      }
-      await delivery;
+      await deliverClips(sentences, getClip, (text, clip) => {
+        signal.throwIfAborted();
+        deliveredSentences.push(text);
+        onSegment(text, clip);
+      });
     } finally {
       if (deliveredSentences.length > 0) {
         this.turns.push({role: 'ai', text: deliveredSentences.join(' ')});

@@ -52,7 +52,7 @@ export class CallSession {
 
     if (error) {
       this.#turnController?.interruptReply();
-      // Released before the client hears of the failure, so it can retry at once.
+      // Released before the error is sent, so that the client can retry at once.
       await this.#meter.releaseLease({isRefundable: true});
       throw error;
     }
@@ -148,7 +148,7 @@ export class CallSession {
           onAnswer: () =>
             this.#isLive && this.#meter.startCounting(() => this.#handleTick()),
           onTurnLimit: () => this.#end({endReason: 'turnLimit'}),
-          // After the end, losing the last utterance must not cost the score.
+          // After the call ends, a failed transcription must not prevent scoring.
           onError: error =>
             this.#isLive ? this.fail(error) : reportError(error, this.#log),
         },

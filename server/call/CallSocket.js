@@ -77,15 +77,13 @@ export class CallSocket {
     this.#socket.send(JSON.stringify({type, ...properties}));
   }
 
-  // Base64 needs no escaping, and JSON.stringify would spend milliseconds checking it.
+  // JSON.stringify would spend milliseconds scanning base64, which needs no escaping.
+  // Copying the message into a Buffer would triple the full garbage collections.
   sendSegment({text, mimeType, audio}) {
     const header = JSON.stringify({type: 'replySegment', text, mimeType});
-    const message = Buffer.concat([
-      Buffer.from(`${header.slice(0, -1)},"audioBase64":"`),
-      Buffer.from(audio.toString('base64'), 'latin1'),
-      Buffer.from('"}'),
-    ]);
-    this.#socket.send(message, {binary: false});
+    this.#socket.send(
+      `${header.slice(0, -1)},"audioBase64":"${audio.toString('base64')}"}`,
+    );
   }
 
   sendFailure(error) {

@@ -30,11 +30,12 @@ export class SpeechDetector {
   /** Returns whether `pcm` holds speech. */
   analyzeFrame(pcm) {
     let isSpeechFrame = false;
-    for (let offset = 0; offset < pcm.length; offset += BYTES_PER_SAMPLE) {
-      const sample = pcm.readInt16LE(offset);
-      this.#sum += sample;
-      this.#squareSum += sample * sample;
-      this.#sampleCount += 1;
+    let offset = 0;
+    while (offset < pcm.length) {
+      const missingCount = this.#windowSampleCount - this.#sampleCount;
+      const endOffset = offset + missingCount * BYTES_PER_SAMPLE;
+      this.#addSamples(pcm.subarray(offset, endOffset));
+      offset = endOffset;
       if (this.#sampleCount === this.#windowSampleCount) {
         isSpeechFrame = this.#classifyWindow() || isSpeechFrame;
       }
@@ -47,6 +48,20 @@ export class SpeechDetector {
     this.hasSpeech = false;
     this.trailingSilenceMs = 0;
     this.#loudRunMs = 0;
+  }
+
+  #addSamples(pcm) {
+    const view = new DataView(pcm.buffer, pcm.byteOffset, pcm.length);
+    let sum = 0;
+    let squareSum = 0;
+    for (let offset = 0; offset < pcm.length; offset += BYTES_PER_SAMPLE) {
+      const sample = view.getInt16(offset, true);
+      sum += sample;
+      squareSum += sample * sample;
+    }
+    this.#sum += sum;
+    this.#squareSum += squareSum;
+    this.#sampleCount += pcm.length / BYTES_PER_SAMPLE;
   }
 
   // The standard deviation is the RMS level without a microphone's DC offset.
@@ -65,7 +80,9 @@ export class SpeechDetector {
     if (this.#recentLevels.length > NOISE_HISTORY_WINDOW_COUNT) {
       this.#recentLevels.shift();
     }
-    const noiseLevel = Math.min(...this.#recentLevels);
+    const noiseLevel = this.#recentLevels.reduce((minimum, recentLevel) =>
+      Math.min(minimum, recentLevel),
+    );
     const threshold = Math.min(
       MAX_SPEECH_THRESHOLD,
       Math.max(MIN_SPEECH_THRESHOLD, noiseLevel * SPEECH_TO_NOISE_RATIO),

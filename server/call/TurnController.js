@@ -3,7 +3,7 @@ import {MAX_UTTERANCE_SECONDS} from '../../protocol/limits.js';
 import {CoachError} from '../CoachError.js';
 import {UtteranceBuffer} from './UtteranceBuffer.js';
 
-// Transcription is paid for in call time, so audio cannot run far ahead of the meter.
+// Only call time is metered, so this bounds the audio sent for transcription.
 const MAX_AUDIO_LEAD_SECONDS = 2 * MAX_UTTERANCE_SECONDS;
 
 /** Half-duplex turn-taking: listens to the learner, or answers, never both. */
@@ -108,7 +108,7 @@ export class TurnController {
     this.#silenceStartTime = this.#clock.getTime();
   }
 
-  /** Aborts the reply, and resolves once the learner's last words are transcribed. */
+  /** Aborts the reply, and resolves once the last utterance is transcribed. */
   async finish() {
     this.interruptReply();
     const utterance = this.#takeUtterance();

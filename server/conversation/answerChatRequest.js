@@ -5,6 +5,7 @@ import {reportError} from '../errorHandling.js';
 import {chargeChat, refundUnusedChat} from '../usage/chatCounters.js';
 import {
   createSessionLimitError,
+  recordFailedReply,
   reserveEvaluation,
   reserveReply,
 } from '../usage/requestCounters.js';
@@ -16,7 +17,7 @@ import {
   truncateTurn,
 } from './turns.js';
 
-// A session in progress takes one statement; only the others need the transaction.
+// A session in progress takes one statement; any other is charged first.
 async function reserveRequest(reserve, database, {subscriber, session}) {
   if (await reserve(database, session)) {
     return;
@@ -46,9 +47,24 @@ async function finishSession(dependencies, chat) {
   return evaluateSession(dependencies, chat);
 }
 
+async function generateReply({database, coachModel}, chat) {
+  const {session, coachCase, turns, signal} = chat;
+  await reserveRequest(reserveReply, database, chat);
+  try {
+    const chunks = coachModel.streamReply(
+      {coachCase, turns},
+      {sessionId: session.sessionId, signal},
+    );
+    return truncateTurn(await joinChunks(limitReplyLength(chunks)));
+  } catch (error) {
+    if (error.code === ERROR_CODES.modelUnavailable) {
+      await recordFailedReply(database, session);
+    }
+    throw error;
+  }
+}
+
 async function answerTurn(dependencies, chat) {
-  const {database, coachModel} = dependencies;
-  const {session, coachCase, signal} = chat;
   const turns = [...chat.turns, {role: 'user', text: chat.text}];
   const turnCount = getLearnerTurns(turns).length;
   if (turnCount > MAX_CHAT_TURN_COUNT) {
@@ -58,12 +74,7 @@ async function answerTurn(dependencies, chat) {
     );
   }
 
-  await reserveRequest(reserveReply, database, chat);
-  const chunks = coachModel.streamReply(
-    {coachCase, turns},
-    {sessionId: session.sessionId, signal},
-  );
-  const reply = truncateTurn(await joinChunks(limitReplyLength(chunks)));
+  const reply = await generateReply(dependencies, {...chat, turns});
   if (turnCount < MAX_CHAT_TURN_COUNT && !chat.isFinalRequest) {
     return {reply};
   }

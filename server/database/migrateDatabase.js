@@ -1,7 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {runner} from 'node-pg-migrate';
 
-/** Applies pending migrations. Instances that start together take turns. */
+/** Applies pending migrations. An advisory lock serializes concurrent instances. */
 export async function migrateDatabase(databaseUrl) {
   await runner({
     databaseUrl,

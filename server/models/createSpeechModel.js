@@ -1,3 +1,4 @@
+import FormData from 'form-data';
 import {parseJson} from '../parseInput.js';
 import {encodeWav, repairWav} from '../wav.js';
 import {createModelError, readModelResponse} from './modelRequests.js';
@@ -22,15 +23,14 @@ export function createSpeechModel({
 }) {
   async function transcribeSpeech(utterance, requestOptions) {
     const form = new FormData();
-    form.set('model', transcriptionEndpoint.modelName);
+    form.append('model', transcriptionEndpoint.modelName);
     // Without it, accented English is often transcribed in the speaker's first language.
-    form.set('language', 'en');
-    form.set('response_format', 'json');
-    form.set(
-      'file',
-      new Blob([encodeWav(utterance)], {type: WAV_MIME_TYPE}),
-      'utterance.wav',
-    );
+    form.append('language', 'en');
+    form.append('response_format', 'json');
+    form.append('file', encodeWav(utterance), {
+      filename: 'utterance.wav',
+      contentType: WAV_MIME_TYPE,
+    });
     const response = await readModelResponse(transcriptionEndpoint, {
       ...requestOptions,
       path: TRANSCRIPTION_PATH,

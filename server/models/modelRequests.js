@@ -1,8 +1,9 @@
+import FormData from 'form-data';
 import {ERROR_CODES} from '../../protocol/errorCodes.js';
 import {CoachError} from '../CoachError.js';
+import {sendPostRequest} from './sendPostRequest.js';
 
 const MAX_RESPONSE_BYTES = 16 * 1024 * 1024;
-const CLOSED_CONNECTION_CODES = ['UND_ERR_SOCKET', 'ECONNRESET', 'EPIPE'];
 
 export function createModelError(path, reason) {
   return new CoachError(
@@ -11,29 +12,18 @@ export function createModelError(path, reason) {
   );
 }
 
-function createRequestInit({apiKey}, {body, sessionId}) {
+function encodeRequest({apiKey}, {body, sessionId}) {
   const headers = {
     authorization: `Bearer ${apiKey}`,
+    'user-agent': 'deskspeak-coach',
     'x-session-id': sessionId,
   };
   return body instanceof FormData
-    ? {headers, body}
+    ? {headers: body.getHeaders(headers), body: body.getBuffer()}
     : {
         headers: {...headers, 'content-type': 'application/json'},
         body: JSON.stringify(body),
       };
-}
-
-// A provider can close an idle keep-alive connection just as a request reuses it.
-async function fetchWithReconnect(url, requestInit) {
-  try {
-    return await fetch(url, requestInit);
-  } catch (error) {
-    if (!CLOSED_CONNECTION_CODES.includes(error.cause?.code)) {
-      throw error;
-    }
-    return fetch(url, requestInit);
-  }
 }
 
 /**
@@ -53,20 +43,16 @@ export async function* streamModelResponse(endpoint, request) {
   }, timeoutMs);
 
   try {
-    const response = await fetchWithReconnect(`${endpoint.baseUrl}${path}`, {
-      ...createRequestInit(endpoint, request),
-      method: 'POST',
-      // With these two, fetch does not copy the request body for a redirect.
-      redirect: 'error',
-      window: null,
+    const response = await sendPostRequest(new URL(endpoint.baseUrl + path), {
+      ...encodeRequest(endpoint, request),
       signal: controller.signal,
     });
-    if (!response.ok) {
-      await response.body?.cancel();
-      throw createModelError(path, `returned status ${response.status}`);
+    if (response.statusCode !== 200) {
+      response.destroy();
+      throw createModelError(path, `returned status ${response.statusCode}`);
     }
     let byteCount = 0;
-    for await (const bytes of response.body) {
+    for await (const bytes of response) {
       byteCount += bytes.length;
       if (byteCount > MAX_RESPONSE_BYTES) {
         throw createModelError(path, `exceeded ${MAX_RESPONSE_BYTES} bytes`);
@@ -77,7 +63,7 @@ export async function* streamModelResponse(endpoint, request) {
     controller.signal.throwIfAborted();
     throw error instanceof CoachError
       ? error
-      : createModelError(path, `failed (${error.cause?.code ?? error.name})`);
+      : createModelError(path, `failed (${error.code ?? error.name})`);
   } finally {
     clearTimeout(timer);
     signal.removeEventListener('abort', abortRequest);

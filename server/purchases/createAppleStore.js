@@ -4,8 +4,8 @@ import {APPLICATION_ID} from '../../protocol/products.js';
 import {
   createExpiredPurchaseError,
   createInvalidPurchaseError,
-  requestStore,
-} from './storeRequests.js';
+} from './purchaseErrors.js';
+import {requestStore} from './storeRequests.js';
 import {verifyAppleJws} from './verifyAppleJws.js';
 
 const APPLE_ROOT_CA_G3_FINGERPRINT =

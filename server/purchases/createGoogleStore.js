@@ -5,8 +5,8 @@ import {systemClock} from '../clock.js';
 import {
   createExpiredPurchaseError,
   createInvalidPurchaseError,
-  requestStore,
-} from './storeRequests.js';
+} from './purchaseErrors.js';
+import {requestStore} from './storeRequests.js';
 
 const GOOGLE_BASE_URL = 'https://androidpublisher.googleapis.com';
 const GOOGLE_TOKEN_URL = 'https://oauth2.googleapis.com/token';

@@ -4,7 +4,7 @@ import {ERROR_CODES} from '../../protocol/errorCodes.js';
 import {PRODUCTS} from '../../protocol/products.js';
 import {systemClock} from '../clock.js';
 import {CoachError} from '../CoachError.js';
-import {createInvalidPurchaseError} from './storeRequests.js';
+import {createInvalidPurchaseError} from './purchaseErrors.js';
 
 const CACHE_TTL_MS = 5 * 60 * 1000;
 const MAX_CACHE_ENTRY_COUNT = 10_000;

@@ -4,20 +4,6 @@ import {parseJson} from '../parseInput.js';
 
 const STORE_TIMEOUT_MS = 8000;
 
-export function createInvalidPurchaseError(reason) {
-  return new CoachError(
-    ERROR_CODES.purchaseInvalid,
-    `The purchase proof is invalid: ${reason}.`,
-  );
-}
-
-export function createExpiredPurchaseError() {
-  return new CoachError(
-    ERROR_CODES.purchaseExpired,
-    'The subscription is not active.',
-  );
-}
-
 /**
  * Returns the response parsed by `schema`, or null for a status in
  * `notFoundStatuses`. Errors name `apiName`, because `url` can hold a proof.

@@ -3,7 +3,7 @@ import {AsnConvert} from '@peculiar/asn1-schema';
 import {Certificate} from '@peculiar/asn1-x509';
 import {compactVerify, decodeJwt, decodeProtectedHeader} from 'jose';
 import {CoachError} from '../CoachError.js';
-import {createInvalidPurchaseError} from './storeRequests.js';
+import {createInvalidPurchaseError} from './purchaseErrors.js';
 
 const CHAIN_LENGTH = 3;
 const RECEIPT_SIGNING_OID = '1.2.840.113635.100.6.11.1';

@@ -5,41 +5,39 @@ import {
 import {answerChatRequest} from '../conversation/answerChatRequest.js';
 import {parseInput} from '../parseInput.js';
 
-function createDisconnectSignal({raw: response}) {
-  if (response.destroyed) {
+// One signal serves a whole keep-alive connection, since creating one is slow.
+const disconnectSignals = new WeakMap();
+
+function getDisconnectSignal(socket) {
+  if (socket.destroyed) {
     return AbortSignal.abort();
   }
-  const controller = new AbortController();
-  response.on('close', () => {
-    if (!response.writableFinished) {
-      controller.abort();
-    }
-  });
-  return controller.signal;
+  if (!disconnectSignals.has(socket)) {
+    const controller = new AbortController();
+    socket.once('close', () => controller.abort());
+    disconnectSignals.set(socket, controller.signal);
+  }
+  return disconnectSignals.get(socket);
 }
 
 export function addChatRoutes(app, dependencies, guards) {
   const {caseCatalog} = dependencies;
 
-  app.post(
-    '/coach/chat',
-    {onRequest: guards.subscriber},
-    async (request, reply) => {
-      const {subscriber, log} = request;
-      const {sessionId, caseId, retryCount, turns, text, isFinalRequest} =
-        parseInput(chatRequestSchema, request.body);
-      return answerChatRequest(dependencies, {
-        subscriber,
-        session: {subscriberKey: subscriber.key, sessionId, caseId, retryCount},
-        coachCase: caseCatalog.getCase(caseId),
-        turns,
-        text,
-        isFinalRequest,
-        signal: createDisconnectSignal(reply),
-        log,
-      });
-    },
-  );
+  app.post('/coach/chat', {onRequest: guards.subscriber}, async request => {
+    const {subscriber, log} = request;
+    const {sessionId, caseId, retryCount, turns, text, isFinalRequest} =
+      parseInput(chatRequestSchema, request.body);
+    return answerChatRequest(dependencies, {
+      subscriber,
+      session: {subscriberKey: subscriber.key, sessionId, caseId, retryCount},
+      coachCase: caseCatalog.getCase(caseId),
+      turns,
+      text,
+      isFinalRequest,
+      signal: getDisconnectSignal(request.socket),
+      log,
+    });
+  });
 
   app.post('/coach/report', {onRequest: guards.report}, (request, reply) => {
     const report = parseInput(reportRequestSchema, request.body);

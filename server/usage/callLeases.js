@@ -71,7 +71,9 @@ export async function saveCallLease(
 ) {
   const isReleased = expiryTime === null;
   const {rowCount} = await database.query(
-    `WITH previous AS (
+    {
+      name: 'save-call-lease',
+      text: `WITH previous AS (
        SELECT subscriber_key, session_id, cycle_start, call_seconds FROM sessions
        WHERE subscriber_key = $1 AND session_id = $2 AND lease_id = $3 FOR UPDATE
      ), updated AS (
@@ -88,6 +90,7 @@ export async function saveCallLease(
      )
      UPDATE cycles SET call_seconds = call_seconds + added_seconds FROM updated
      WHERE subscriber_key = $1 AND cycles.cycle_start = updated.cycle_start`,
+    },
     [
       lease.session.subscriberKey,
       lease.session.sessionId,

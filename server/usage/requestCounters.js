@@ -10,7 +10,6 @@ import {CoachError} from '../CoachError.js';
 export async function reserveReply(database, session) {
   const {rowCount} = await database.query(
     {
-      // Runs on every chat turn, so it is a prepared statement.
       name: 'reserve-reply',
       text: `UPDATE sessions SET reply_count = reply_count + 1
              WHERE subscriber_key = $1 AND session_id = $2 AND case_id = $3
@@ -28,13 +27,25 @@ export async function reserveReply(database, session) {
   return rowCount === 1;
 }
 
+/** Marks a reserved reply as failed. It still counts as a model request. */
+export async function recordFailedReply(database, session) {
+  await database.query(
+    `UPDATE sessions SET failed_reply_count = failed_reply_count + 1
+     WHERE subscriber_key = $1 AND session_id = $2`,
+    [session.subscriberKey, session.sessionId],
+  );
+}
+
 /** Returns false if the session is uncharged or at its limit. */
 export async function reserveEvaluation(database, session) {
   const {rowCount} = await database.query(
-    `UPDATE sessions SET evaluation_count = evaluation_count + 1
-     WHERE subscriber_key = $1 AND session_id = $2 AND case_id = $3
-       AND is_charged AND evaluation_count < $4
-       AND reply_count + evaluation_count + failed_evaluation_count < $5`,
+    {
+      name: 'reserve-evaluation',
+      text: `UPDATE sessions SET evaluation_count = evaluation_count + 1
+             WHERE subscriber_key = $1 AND session_id = $2 AND case_id = $3
+               AND is_charged AND evaluation_count < $4
+               AND reply_count + evaluation_count + failed_evaluation_count < $5`,
+    },
     [
       session.subscriberKey,
       session.sessionId,

@@ -4,12 +4,13 @@ import {CoachError} from '../CoachError.js';
 // Every transaction locks in this order, which rules out deadlocks:
 // the subscriber, then session rows, then the cycle row.
 
+/** Locks the subscriber whose key is the statement's first parameter. */
+export const SUBSCRIBER_LOCK_SQL =
+  'pg_advisory_xact_lock(hashtextextended($1, 0))';
+
 /** Serializes the subscriber's transactions across all instances. */
 export async function lockSubscriber(transaction, subscriberKey) {
-  await transaction.query(
-    'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-    [subscriberKey],
-  );
+  await transaction.query(`SELECT ${SUBSCRIBER_LOCK_SQL}`, [subscriberKey]);
 }
 
 /** Returns the locked session row, or undefined for a new session. */

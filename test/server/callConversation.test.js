@@ -4,7 +4,7 @@ import {buildSilence, buildSpeech} from './support/audioBuilders.js';
 import {buildTurns, CALL_CASE_ID} from './support/CoachClient.js';
 import {failModelMethod} from './support/modelFailures.js';
 import {createFileDatabase, startInstance} from './support/testInstances.js';
-import {createDeferred} from './support/waitUntil.js';
+import {createDeferred} from './support/pendingPromises.js';
 
 const databaseUrl = await createFileDatabase();
 

@@ -9,7 +9,8 @@ import {
   setCycleUsage,
   startInstance,
 } from './support/testInstances.js';
-import {createDeferred, waitUntil} from './support/waitUntil.js';
+import {createDeferred} from './support/pendingPromises.js';
+import {waitUntil} from './support/waitUntil.js';
 
 const databaseUrl = await createFileDatabase();
 

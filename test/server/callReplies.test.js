@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {failModelMethod} from './support/modelFailures.js';
 import {createFileDatabase, startInstance} from './support/testInstances.js';
-import {createDeferred, rejectOnAbort, waitUntil} from './support/waitUntil.js';
+import {createDeferred, rejectOnAbort} from './support/pendingPromises.js';
+import {waitUntil} from './support/waitUntil.js';
 
 const databaseUrl = await createFileDatabase();
 
@@ -16,6 +18,23 @@ test('a sentence is delivered while the model is still writing the next', async 
   call.sendTurn();
 
   assert.equal((await call.receive('replySegment')).text, 'First one.');
+});
+
+test('a failed clip fails the call without waiting for the model', async context => {
+  const {client, coachModel, speechModel} = await startInstance(
+    context,
+    databaseUrl,
+  );
+  failModelMethod(context, speechModel, 'synthesizeSpeech');
+  context.mock.method(coachModel, 'streamReply', async function* (_, {signal}) {
+    yield 'First one. Sec';
+    await rejectOnAbort(signal);
+  });
+  const call = await client.resumeCall();
+
+  call.sendTurn();
+
+  assert.equal((await call.receive('error')).code, 'model_unavailable');
 });
 
 test('synthesis starts once, before the next token confirms the sentence', async context => {

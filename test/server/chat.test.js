@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {buildTurns} from './support/CoachClient.js';
-import {failModelMethod} from './support/modelFailures.js';
+import {createProviderError, failModelMethod} from './support/modelFailures.js';
 import {
   assertError,
   createFileDatabase,
   startInstance,
 } from './support/testInstances.js';
-import {rejectOnAbort, waitUntil} from './support/waitUntil.js';
+import {rejectOnAbort} from './support/pendingPromises.js';
+import {waitUntil} from './support/waitUntil.js';
 
 const databaseUrl = await createFileDatabase();
 
@@ -99,6 +100,18 @@ test('ending without a learner turn gives no score and uses no chat', async cont
   assert.equal((await client.getUsage()).chatsUsed, 0);
 });
 
+test('ending after a reply that the provider failed uses no chat', async context => {
+  const {client, coachModel} = await startInstance(context, databaseUrl);
+  context.mock.method(coachModel, 'streamReply', () => {
+    throw createProviderError();
+  });
+  assertError(await client.sendChatTurn(), 503, 'model_unavailable');
+
+  await client.endChat({turns: buildTurns(0)});
+
+  assert.equal((await client.getUsage()).chatsUsed, 0);
+});
+
 test('an endless reply is cut to one turn', async context => {
   const {client, coachModel} = await startInstance(context, databaseUrl);
   context.mock.method(coachModel, 'streamReply', async function* () {
@@ -112,7 +125,7 @@ test('an endless reply is cut to one turn', async context => {
   assert.equal(body.reply.length, 1000);
 });
 
-test('the model request is aborted when the client leaves', async context => {
+test('the model request is aborted when the client disconnects', async context => {
   const {client, coachModel} = await startInstance(context, databaseUrl);
   let modelSignal;
   context.mock.method(coachModel, 'streamReply', async function* (_, {signal}) {

@@ -20,7 +20,7 @@ async function repeatRequest(count, sendRequest) {
   return statuses;
 }
 
-test('hiding the turns of a used chat does not give it back', async context => {
+test('omitting the turns of a used chat does not refund it', async context => {
   const {client} = await startInstance(context, databaseUrl);
   await client.sendChatTurn();
 
@@ -89,6 +89,16 @@ test('the second retry uses one chat, however often it is resent', async context
   await repeatRequest(2, () => client.sendChatTurn({retryCount: 2}));
 
   assert.equal((await client.getUsage()).chatsUsed, 2);
+});
+
+test('a refused start leaves no session that a turn could continue', async context => {
+  const instance = await startInstance(context, databaseUrl);
+  await setCycleUsage(instance, {chatCount: 40});
+  await instance.client.sendChat();
+
+  const response = await instance.client.sendChatTurn();
+
+  assertError(response, 429, 'cycle_limit_reached');
 });
 
 test('the 41st chat is refused with the renewal date', async context => {

@@ -17,7 +17,7 @@ import {
   startEventStream,
   startMockProvider,
 } from './support/mockProvider.js';
-import {createDeferred} from './support/waitUntil.js';
+import {createDeferred} from './support/pendingPromises.js';
 
 function getReply(coachModel, conversation = CONVERSATION) {
   return joinChunks(coachModel.streamReply(conversation, createOptions()));

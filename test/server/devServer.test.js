@@ -28,7 +28,7 @@ test('a refusal affects only its subscriber', async () => {
   assert.equal((await new CoachClient(url).sendChat()).status, 200);
 });
 
-test('a delay holds the response back', async () => {
+test('a delay postpones the response', async () => {
   const client = await createClient({delayMs: 60_000});
 
   await assert.rejects(

@@ -74,6 +74,18 @@ test('200 concurrent starts admit exactly 40 chats', async context => {
   assert.equal((await client.getUsage()).chatsUsed, 40);
 });
 
+test('concurrent resends of one paid retry use one chat', async context => {
+  const {client, getClient} = await startInstancePair(context);
+  await client.sendChat();
+  await client.sendChat({retryCount: 1});
+
+  await runConcurrently(20, index =>
+    getClient(index).sendChat({retryCount: 2}),
+  );
+
+  assert.equal((await client.getUsage()).chatsUsed, 2);
+});
+
 test('60 concurrent turns of one session get 27 replies for one chat', async context => {
   const {client, getClient} = await startInstancePair(context);
 
@@ -88,7 +100,7 @@ test('60 concurrent turns of one session get 27 replies for one chat', async con
   assert.equal((await client.getUsage()).chatsUsed, 1);
 });
 
-test('concurrent empty endings give a chat back once', async context => {
+test('concurrent empty endings refund a chat once', async context => {
   const pair = await startInstancePair(context);
   await setCycleUsage(pair, {chatCount: 20});
   await pair.client.sendChat();
@@ -172,7 +184,7 @@ test('a stalled instance ends its call after another takes the lease', async con
   );
 });
 
-test('a killed instance loses at most 5 s of metering and frees the learner', async context => {
+test('a killed instance loses at most 5 s of metering and its lease expires', async context => {
   const killed = startScript(context, 'test/server/support/runInstance.js', {
     DATABASE_URL: databaseUrl,
   });

@@ -102,6 +102,22 @@ test("a clip's duration follows its own rate and skips metadata chunks", async c
   assert.equal(durationMs, 1000);
 });
 
+test('consecutive requests share one connection', async context => {
+  const sockets = new Set();
+  const {speechModel} = await startMockProvider(
+    context,
+    (request, response) => {
+      sockets.add(response.socket);
+      handleProviderRequest(request, response);
+    },
+  );
+
+  await speechModel.transcribeSpeech(UTTERANCE, OPTIONS);
+  await speechModel.synthesizeSpeech(SENTENCE, OPTIONS);
+
+  assert.equal(sockets.size, 1);
+});
+
 const OPERATIONS = [
   ['transcribeSpeech', UTTERANCE],
   ['synthesizeSpeech', SENTENCE],
@@ -127,6 +143,11 @@ for (const [methodName, input] of OPERATIONS) {
 const FAILURES = [
   ['status 429', response => sendJson(response, 429, {}), /status 429/],
   ['status 500', response => sendJson(response, 500, {}), /status 500/],
+  [
+    'a redirect',
+    response => response.writeHead(307, {location: '/v1/other'}).end(),
+    /status 307/,
+  ],
   ['invalid JSON', response => response.end('{"text": '), /no text|not WAV/],
   [
     'a truncated WAV header',

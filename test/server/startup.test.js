@@ -73,6 +73,7 @@ test('.env.example lists every variable', () => {
 const INVALID_VARIABLES = [
   ['SUBSCRIBER_KEY_SECRET', 'tooShort'],
   ['PORT', 'eighty'],
+  ['TRUSTED_PROXIES', '10.0.0.0/8,proxy.internal'],
   ['LANGUAGE_MODEL_BASE_URL', 'http://models.example.com/v1'],
   ['SPEECH_MODEL_BASE_URL', 'http://10.0.0.1.example.com/v1'],
   ['TRANSCRIPTION_MODEL_BASE_URL', 'models.example.com'],
@@ -90,6 +91,14 @@ for (const [name, value] of INVALID_VARIABLES) {
     );
   });
 }
+
+test('TRUSTED_PROXIES takes addresses and CIDR ranges', () => {
+  const addressList = '127.0.0.1, 10.0.0.0/8,::1';
+
+  const {trustedProxies} = readConfig({TRUSTED_PROXIES: addressList});
+
+  assert.equal(trustedProxies, addressList);
+});
 
 test('Google alone is enough', () => {
   const config = readConfig({

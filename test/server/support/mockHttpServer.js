@@ -1,6 +1,5 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
-import {buffer} from 'node:stream/consumers';
 
 export function sendJson(response, status, body) {
   response.writeHead(status, {'content-type': 'application/json'});
@@ -9,14 +8,13 @@ export function sendJson(response, status, body) {
 
 /** Starts a loopback server that passes `({url, headers, body}, response)` to `handleRequest`. */
 export async function startMockHttpServer(handleRequest) {
-  const server = createServer(async (request, response) => {
-    const body = await buffer(request).catch(() => null);
-    if (body) {
-      await handleRequest(
-        {url: request.url, headers: request.headers, body},
-        response,
-      );
-    }
+  const server = createServer((request, response) => {
+    const {url, headers} = request;
+    const chunks = [];
+    request.on('data', chunk => chunks.push(chunk));
+    request.on('end', () =>
+      handleRequest({url, headers, body: Buffer.concat(chunks)}, response),
+    );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

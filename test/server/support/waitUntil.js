@@ -13,21 +13,7 @@ export async function waitUntil(getValue) {
     }
     await delay(POLL_INTERVAL_MS);
   }
-  throw new Error(`Still false after ${TIMEOUT_MS} ms: ${getValue}`);
-}
-
-export function createDeferred() {
-  const deferred = {};
-  deferred.promise = new Promise((resolve, reject) => {
-    Object.assign(deferred, {resolve, reject});
-  });
-  return deferred;
-}
-
-/** Rejects with the signal's reason when it aborts, as a pending fetch does. */
-export function rejectOnAbort(signal) {
-  return new Promise((resolve, reject) => {
-    signal.throwIfAborted();
-    signal.addEventListener('abort', () => reject(signal.reason));
-  });
+  throw new Error(
+    `getValue returned no truthy value within ${TIMEOUT_MS} ms: ${getValue}`,
+  );
 }
