@@ -24,7 +24,7 @@ const renderRecovery = ({resetErrorBoundary}) => (
 const App = ({services}) => {
   const [store] = useState(() => createAppStore(services.storage));
   const hydrationStatus = useStore(store, state => state.hydrationStatus);
-  const {hydrate} = store.getState();
+  const {hydrate, mergePastHandwriting} = store.getState();
 
   const isLoading = hydrationStatus === 'loading';
 
@@ -37,6 +37,12 @@ const App = ({services}) => {
       SplashScreen.hide();
     }
   }, [isLoading]);
+
+  useEffect(() => {
+    if (hydrationStatus === 'ready') {
+      mergePastHandwriting();
+    }
+  }, [hydrationStatus, mergePastHandwriting]);
 
   const content =
     hydrationStatus === 'ready' ? (

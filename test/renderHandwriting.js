@@ -25,7 +25,9 @@ export async function renderHandwriting(
     requests,
     setSimulation: simulationStore.setState,
     readSamples: async () =>
-      Object.values((await lesson.readStoredState()).handwritingByMonth).flat(),
+      Object.values(
+        (await lesson.readStoredState()).handwritingByPeriod,
+      ).flat(),
 
     /** Draws a stroke that is recognised as text. */
     async writeText(label, text) {

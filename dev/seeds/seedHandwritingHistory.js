@@ -23,4 +23,5 @@ export function seedHandwritingHistory(store, {dayCount}) {
         .toISOString(),
     });
   }
+  store.getState().mergePastHandwriting();
 }

@@ -24,7 +24,7 @@ const SUMMARIZERS = {
   wordsByLessonId: summarizeWords,
   activityByMonth: summarizeActivity,
   fluencyByMonth: summarizeFluency,
-  handwritingByMonth: summarizeWriting,
+  handwritingByPeriod: summarizeWriting,
   coachSessionsByCaseId: summarizeCoach,
 };
 
@@ -39,7 +39,7 @@ export const ACHIEVEMENTS = [
   ['words25', 'wordsByLessonId', 'wordCount', 25],
   ['firstLevel', 'lessonsById', 'bestLevelLessonCount', 5],
   ['streak7', 'activityByMonth', 'longestStreak', 7],
-  ['writing25', 'handwritingByMonth', 'exactSampleCount', 25],
+  ['writing25', 'handwritingByPeriod', 'exactSampleCount', 25],
   ['allTenses', 'fluencyByMonth', 'tenseCount', 5],
   ['firstCoach', 'coachSessionsByCaseId', 'sessionCount', 1],
   ['strongWords20', 'wordsByLessonId', 'strongWordCount', 20],

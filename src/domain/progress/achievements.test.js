@@ -59,7 +59,7 @@ test('every achievement can be earned without a stylus', () => {
       '2027-03': mapById(dates, () => ({minutes: 20, goalMet: true})),
     },
     fluencyByMonth: {'2027-03': TENSES.map(tense => ({tense}))},
-    handwritingByMonth: {
+    handwritingByPeriod: {
       '2027-03': Array(25).fill({legibility: 1, method: 'typed'}),
     },
     coachSessionsByCaseId: {'finance-a1-1.coach': {state: 'finished'}},

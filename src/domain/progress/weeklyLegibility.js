@@ -19,13 +19,13 @@ function getWeekStartTime(dateTime) {
  * weeks that have samples, oldest first. Weeks start on the local Monday. Typed
  * samples count only for a learner who has no pencil sample.
  */
-export function getWeeklyLegibility(handwritingByMonth, weekCount) {
-  const method = getChartMethod(handwritingByMonth);
+export function getWeeklyLegibility(handwritingByPeriod, weekCount) {
+  const method = getChartMethod(handwritingByPeriod);
   const valuesByWeek = new Map();
-  const unreadMonths = Object.keys(handwritingByMonth).sort();
-  // A week can span two months, so it is complete only once an older one appears.
-  while (unreadMonths.length > 0 && valuesByWeek.size <= weekCount) {
-    for (const sample of handwritingByMonth[unreadMonths.pop()]) {
+  const unreadPeriods = Object.keys(handwritingByPeriod).sort();
+  // A week can span several periods, so it is complete only once an older one appears.
+  while (unreadPeriods.length > 0 && valuesByWeek.size <= weekCount) {
+    for (const sample of handwritingByPeriod[unreadPeriods.pop()]) {
       if (sample.method === method) {
         const startTime = getWeekStartTime(sample.at);
         if (!valuesByWeek.has(startTime)) {

@@ -22,7 +22,7 @@ test('a week runs from the local Monday to Sunday', () => {
 });
 
 test('the oldest week shown includes its samples of the previous month', () => {
-  const handwritingByMonth = {
+  const handwritingByPeriod = {
     '2027-04': [buildSample('2027-04-01T12:00', 1)],
     '2027-03': [
       buildSample('2027-03-02T12:00', 0.1),
@@ -30,18 +30,18 @@ test('the oldest week shown includes its samples of the previous month', () => {
     ],
   };
 
-  expect(getWeeklyLegibility(handwritingByMonth, 1).weeks).toEqual([
+  expect(getWeeklyLegibility(handwritingByPeriod, 1).weeks).toEqual([
     {startDate: '2027-03-29', legibility: 0.75},
   ]);
 });
 
 test('typed samples are ignored once there is a pencil sample', () => {
-  const handwritingByMonth = {
+  const handwritingByPeriod = {
     '2027-02': [buildSample('2027-02-01T12:00', 0.5)],
     '2027-03': [buildSample('2027-03-01T12:00', 1, 'typed')],
   };
 
-  expect(getWeeklyLegibility(handwritingByMonth, 6)).toEqual({
+  expect(getWeeklyLegibility(handwritingByPeriod, 6)).toEqual({
     method: 'pencil',
     weeks: [{startDate: '2027-02-01', legibility: 0.5}],
   });

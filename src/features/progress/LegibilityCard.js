@@ -40,14 +40,14 @@ function describeWeek({startDate, legibility}) {
 const LegibilityCard = () => {
   const {device, handwritingRecognizer} = useServices();
   const {width} = useWindowDimensions();
-  const handwritingByMonth = useAppStore(state => state.handwritingByMonth);
+  const handwritingByPeriod = useAppStore(state => state.handwritingByPeriod);
   const isHandwritingOn = useAppStore(state => state.settings.handwritingOn);
   const weekCount = Math.floor(
     (Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING) / MIN_WEEK_WIDTH,
   );
   const {method, weeks} = useMemo(
-    () => getWeeklyLegibility(handwritingByMonth, weekCount),
-    [handwritingByMonth, weekCount],
+    () => getWeeklyLegibility(handwritingByPeriod, weekCount),
+    [handwritingByPeriod, weekCount],
   );
   const isEmpty = weeks.length === 0;
   const expectsPencil =

@@ -27,7 +27,7 @@ function addTwoWeeksOfSamples(store) {
     at: new Date(2027, 1, dayOfMonth, 12).toISOString(),
   });
   store.setState({
-    handwritingByMonth: {
+    handwritingByPeriod: {
       '2027-02': [buildSample(16, 0.5), buildSample(23, 0.9)],
     },
   });

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {dateTimeSchema, ratioSchema} from './commonSchemas.js';
 
-/** One month of HandwritingSample records, oldest first. */
-export const handwritingMonthSchema = z.array(
+/** One date or month of HandwritingSample records, oldest first. */
+export const handwritingPeriodSchema = z.array(
   z.object({
     id: z.string(),
     wordId: z.string(),

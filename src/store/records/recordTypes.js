@@ -3,7 +3,7 @@ import {activityMonthSchema} from './activityRecord.js';
 import {coachSessionSchema} from './coachSessionRecord.js';
 import {entitlementSchema} from './entitlementRecord.js';
 import {fluencyMonthSchema} from './fluencyRecord.js';
-import {handwritingMonthSchema} from './handwritingRecord.js';
+import {handwritingPeriodSchema} from './handwritingRecord.js';
 import {draftSchema, lessonSchema} from './lessonRecord.js';
 import {settingsSchema} from './settingsRecord.js';
 import {lessonWordsSchema} from './wordsRecord.js';
@@ -21,7 +21,7 @@ export const COLLECTION_SCHEMAS = {
   draftsByStepId: draftSchema,
   wordsByLessonId: lessonWordsSchema,
   activityByMonth: activityMonthSchema,
-  handwritingByMonth: handwritingMonthSchema,
+  handwritingByPeriod: handwritingPeriodSchema,
   fluencyByMonth: fluencyMonthSchema,
   coachSessionsByCaseId: coachSessionSchema,
 };

@@ -6,6 +6,8 @@ import {
   pressControl,
 } from '../support/pageActions.js';
 
+import {setHandwritingSimulation} from '../support/penActions.js';
+
 // This lesson has some of the longest texts of the course.
 const LONG_LESSON = {lessonId: 'technology-c2-3', tier: 'pro'};
 
@@ -16,6 +18,8 @@ const createScene = (name, stepIndex, prepare, query) => ({
   name: `lesson-${name}`,
   query: {scenario: 'midLesson', stepIndex, ...query},
   async prepare(page) {
+    // The handwriting scenes cover a tablet with a stylus.
+    await setHandwritingSimulation(page, {inputType: 'none'});
     await pressButton(page, /^(Start|Continue) lesson$/);
     await prepare?.(page);
   },

@@ -23,7 +23,7 @@ export function readFacts(state) {
         `word:${wordId}`,
         {plays, reviewCount: card?.reviewCount ?? 0},
       ]),
-    ...Object.values(state.handwritingByMonth)
+    ...Object.values(state.handwritingByPeriod)
       .flat()
       .map(({at, wordId}) => [`sample:${at}`, wordId]),
     ...getFluencySessions(state.fluencyByMonth).map(({at, transcript}) => [
