@@ -1,8 +1,10 @@
+// Captures every scene, and fails if axe-core finds a serious violation in one.
 // Usage: take-screenshots.js [--devices small,phone] [--themes light,dark] [namePattern]
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import pLimit from 'p-limit';
 import {startTestServer} from '../dev/server/startTestServer.js';
+import {findSeriousViolations} from '../test/e2e/support/accessibility.js';
 import {startPreviewBrowser} from '../test/e2e/support/previewBrowser.js';
 import {loadScenes, openScene} from '../test/e2e/support/scenes.js';
 
@@ -40,6 +42,10 @@ async function captureScene(scene, device) {
         `${scene.name}.png`,
       ),
     });
+    for (const violation of await findSeriousViolations(page)) {
+      console.error(`${scene.name} on ${device}, ${colorScheme}: ${violation}`);
+      process.exitCode = 1;
+    }
   }
   consoleErrors.forEach(message =>
     console.log(`${scene.name} logged: ${message.slice(0, 300)}`),

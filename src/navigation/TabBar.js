@@ -43,6 +43,7 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
         <AppText
           variant="small"
           color={isSelected ? 'textPrimary' : 'textSecondary'}
+          style={styles.label}
           allowFontScaling={false}
           numberOfLines={1}>
           {title}
@@ -86,6 +87,7 @@ const useStyles = createStylesHook(colors =>
       alignItems: 'center',
       justifyContent: 'center',
     },
+    label: {fontSize: 11},
     selectedTile: {backgroundColor: colors.primary},
   }),
 );

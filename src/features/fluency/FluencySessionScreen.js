@@ -1,6 +1,6 @@
 import {useKeepAwake} from 'expo-keep-awake';
 import Mic from 'lucide-react-native/icons/mic';
-import Square from 'lucide-react-native/icons/square';
+import Check from 'lucide-react-native/icons/check';
 import {useEffect, useEffectEvent} from 'react';
 import BackHeader from '../../components/BackHeader.js';
 import Button from '../../components/Button.js';
@@ -37,7 +37,7 @@ const ListeningControls = ({speechInput}) => {
       <LevelMeter level={speechInput.level} />
       <Button
         label={pendingLabel ?? 'I’m done'}
-        icon={Square}
+        icon={Check}
         isLoading={pendingLabel !== null}
         onPress={speechInput.stopListening}
       />

@@ -10,7 +10,6 @@ const LevelChips = ({visibleLevelStore, onSelect, onLayout}) => {
   const visibleLevel = useStore(visibleLevelStore);
   return (
     <Row
-      gap="xs"
       role="radiogroup"
       aria-label="Level"
       style={styles.chips}
@@ -33,6 +32,8 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     chips: {
       ...contentColumn,
+      // Six 44 pt chips and these gaps fit a 320 pt screen.
+      gap: 3,
       paddingBottom: spacing.sm,
       backgroundColor: colors.background,
     },

@@ -73,12 +73,12 @@ const useStyles = createStylesHook(colors =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 3,
+      gap: 2,
       paddingHorizontal: spacing.xs,
     },
     dot: {
       flex: 1,
-      maxWidth: 7,
+      maxWidth: 8,
       aspectRatio: 1,
       borderRadius: radii.round,
       backgroundColor: colors.track,
@@ -86,7 +86,7 @@ const useStyles = createStylesHook(colors =>
     answeredDot: {backgroundColor: colors.textBody},
     currentDot: {
       flex: 2.5,
-      maxWidth: 18,
+      maxWidth: 20,
       aspectRatio: 2.5,
       backgroundColor: colors.primary,
     },

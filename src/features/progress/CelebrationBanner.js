@@ -5,14 +5,16 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Appear from '../../components/Appear.js';
 import AppText from '../../components/AppText.js';
 import Confetti from '../../components/Confetti.js';
-import Icon from '../../components/Icon.js';
+import IconTile from '../../components/IconTile.js';
 import {useAnnouncement} from '../../components/useAnnouncement.js';
 import {playResultHaptic} from '../../services/haptics.js';
-import {getTileShape, spacing, useColors} from '../../theme/index.js';
+import {
+  contentColumn,
+  createStylesHook,
+  radii,
+  spacing,
+} from '../../theme/index.js';
 import {ACHIEVEMENT_DETAILS} from './achievementDetails.js';
-
-const BANNER_HEIGHT = 28;
-const MAX_BANNER_FONT_SCALE = 1.2;
 
 function getAppearance({achievementId}) {
   if (!achievementId) {
@@ -22,9 +24,9 @@ function getAppearance({achievementId}) {
   return {icon, color, message: `New achievement: ${title}`};
 }
 
-/** Starts below the status bar, and passes touches to the header beneath it. */
+/** Floats over the header, and passes touches to the controls beneath it. */
 const CelebrationBanner = ({celebration}) => {
-  const colors = useColors();
+  const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const {icon, color, message} = getAppearance(celebration);
   useAnnouncement(message);
@@ -36,15 +38,9 @@ const CelebrationBanner = ({celebration}) => {
   return (
     <View style={[styles.overlay, {top}]}>
       <Confetti />
-      <Appear
-        from="center"
-        style={[styles.banner, {backgroundColor: colors[color]}]}>
-        <Icon icon={icon} color="onPrimary" size={16} />
-        <AppText
-          variant="label"
-          color="onPrimary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
+      <Appear from="center" style={styles.banner}>
+        <IconTile icon={icon} color={color} size={40} />
+        <AppText variant="bodyBold" color="onSelected">
           {message}
         </AppText>
       </Appear>
@@ -52,22 +48,25 @@ const CelebrationBanner = ({celebration}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  banner: {
-    ...getTileShape(BANNER_HEIGHT / 2),
-    height: BANNER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
-  },
-});
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    overlay: {
+      ...contentColumn,
+      position: 'absolute',
+      paddingHorizontal: spacing.sm,
+      paddingTop: spacing.xs,
+      pointerEvents: 'none',
+    },
+    banner: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      padding: spacing.md,
+      borderRadius: radii.listItem,
+      backgroundColor: colors.selected,
+      boxShadow: `0 6px 18px ${colors.shadow}`,
+    },
+  }),
+);
 
 export default CelebrationBanner;

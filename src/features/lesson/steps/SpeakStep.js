@@ -20,6 +20,7 @@ import ListeningFooter from './ListeningFooter.js';
 import {getSentenceVariant, getWordSegments} from './sentenceDisplay.js';
 import StepLayout from './StepLayout.js';
 import {useAutoPlay} from './useAutoPlay.js';
+import {useScrollToEnd} from './useScrollToEnd.js';
 import {useStepAttempts} from './useStepAttempts.js';
 
 const EMPTY_RESPONSE = {transcript: ''};
@@ -62,6 +63,7 @@ const SpeakStep = ({step, onContinue, onSkipSpeaking}) => {
   });
   const {isListening, liveTranscript, failureStatus, recordingUri} =
     speechInput;
+  const scrollRef = useScrollToEnd(attempt);
   useAutoPlay(clip, isAnswered);
 
   const speechResult =
@@ -125,7 +127,8 @@ const SpeakStep = ({step, onContinue, onSkipSpeaking}) => {
     <StepLayout
       caption="Speaking"
       title="Say this sentence"
-      footer={renderFooter()}>
+      footer={renderFooter()}
+      scrollRef={scrollRef}>
       {failureStatus && <SpeechNotice status={failureStatus} />}
       <Card>
         {speechResult ? (

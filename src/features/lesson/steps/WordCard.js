@@ -22,7 +22,11 @@ const WordCard = ({word, isCovered, onUncover}) => {
         <View
           aria-hidden={isCovered}
           style={[styles.answer, isCovered && styles.hidden]}>
-          <AppText variant={variant} isCentered>
+          <AppText
+            variant={variant}
+            isCentered
+            adjustsFontSizeToFit
+            numberOfLines={word.text.split(' ').length}>
             {word.text}
           </AppText>
           <AppText variant="ipaLarge" isCentered>
