@@ -78,7 +78,6 @@ export class CallSocket {
   }
 
   // JSON.stringify would spend milliseconds scanning base64, which needs no escaping.
-  // Copying the message into a Buffer would triple the full garbage collections.
   sendSegment({text, mimeType, audio}) {
     const header = JSON.stringify({type: 'replySegment', text, mimeType});
     this.#socket.send(
