@@ -59,7 +59,10 @@ export default [
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],
     },
   },
-  {files: ['test/**', 'bench/app/**'], languageOptions: {globals: globals.jest}},
+  {
+    files: ['test/**', 'bench/app/**'],
+    languageOptions: {globals: globals.jest},
+  },
   restrictImports(['index.js', 'App.js', 'src/**', 'modules/**'], ['server']),
   restrictImports(['src/navigation/*'], ['server'], {
     ...featureInternalsPattern,

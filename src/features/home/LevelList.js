@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, useWindowDimensions} from 'react-native';
 import {createStore} from 'zustand';
 import {LEVELS} from '../../course/index.js';
 import LevelChips from './LevelChips.js';
@@ -11,6 +11,8 @@ const ROWS = [CHIPS_ROW, ...LEVELS];
 // Index 0 of a FlatList's children is its header.
 const STICKY_INDEXES = [1];
 const VIEWABILITY_CONFIG = {viewAreaCoveragePercentThreshold: 30};
+const HEADER_HEIGHT = 420;
+const MIN_LEVEL_HEIGHT = 470;
 const SCROLL_RETRY_DELAY_MS = 100;
 
 /** A field's six levels below header, with sticky chips that jump to a level. */
@@ -20,6 +22,12 @@ const LevelList = ({fieldId, header, onLessonPress}) => {
   // Kept outside React state, so that scrolling re-renders the chips alone.
   const [visibleLevelStore] = useState(() => createStore(() => LEVELS[0]));
   useScrollToTop(listRef);
+  // The chips and the levels that the first frame shows; the others follow it.
+  const initialRowCount =
+    1 +
+    Math.ceil(
+      (useWindowDimensions().height - HEADER_HEIGHT) / MIN_LEVEL_HEIGHT,
+    );
 
   const scrollToRow = index =>
     listRef.current?.scrollToIndex({index, viewOffset: chipsHeightRef.current});
@@ -66,7 +74,7 @@ const LevelList = ({fieldId, header, onLessonPress}) => {
       ListHeaderComponent={header}
       stickyHeaderIndices={STICKY_INDEXES}
       removeClippedSubviews={false}
-      initialNumToRender={3}
+      initialNumToRender={initialRowCount}
       maxToRenderPerBatch={1}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={updateVisibleLevel}

@@ -5,10 +5,7 @@ import {chromium} from 'playwright-core';
 import sirv from 'sirv';
 import which from 'which';
 
-const PREVIEW_DIRECTORY = path.join(
-  import.meta.dirname,
-  '../../../dev/build',
-);
+const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../../dev/build');
 const LOAD_TIMEOUT_MS = 180 * 1000;
 const ACTION_TIMEOUT_MS = 30 * 1000;
 
