@@ -27,7 +27,7 @@ export async function renderCoachCase(
   }
 
   const pressLessonCard = () =>
-    pressButton(new RegExp(`^${getLesson(coachCase.lessonId).title}, A1`));
+    pressButton(new RegExp(`^${getLesson(coachCase.lessonId).title}, `));
 
   async function openCase() {
     await pressLessonCard();

@@ -30,7 +30,7 @@ export async function renderLesson({
     },
   });
   const {speechRecognizer} = app.services;
-  await app.pressButton(/^Talk about a budget/);
+  await app.pressButton(/Talk about a budget, /);
 
   return {
     ...app,

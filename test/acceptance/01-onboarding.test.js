@@ -6,7 +6,7 @@ import {launchApp} from '../renderApp.js';
 function getFinanceCardNames(level, stateLabel) {
   return getLessons('finance')
     .filter(lesson => lesson.level === level)
-    .map(({title}) => `${title}, ${level}, ${stateLabel}`);
+    .map(({title}) => new RegExp(`${title}, .*, ${level}, ${stateLabel}$`));
 }
 
 async function onboardInFinance() {

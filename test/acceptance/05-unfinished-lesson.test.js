@@ -20,7 +20,7 @@ test('a speak step skipped after a microphone denial leaves the lesson in progre
 
   expect(
     screen.getByRole('button', {
-      name: 'Talk about a budget, A1, In progress · 14 of 15 steps',
+      name: 'Talk about a budget, In progress · 14 of 15 steps, A1',
     }),
   ).toBeOnTheScreen();
 });

@@ -92,7 +92,7 @@ test('a new learner plays "Talk about a budget" from onboarding to the Summary',
   await pressControl(page, 'radio', 'Finance');
   await pressButton(page, 'Continue');
   await pressButton(page, 'Start learning');
-  await pressButton(page, /^Talk about a budget/);
+  await pressButton(page, /Talk about a budget, /);
   await answerWordIntros(page);
   await answerSentenceSteps(page);
   for (const {modelAnswer} of lesson.questions) {

@@ -17,7 +17,7 @@ async function buyProFromLockedLesson() {
     query: {scenario: 'newLearner'},
   });
   const {page} = openedPage;
-  await pressButton(page, `${lesson.title}, A2, Locked`);
+  await pressButton(page, new RegExp(`^${lesson.title}, .*, A2, Locked$`));
   await pressControl(page, 'radio', 'Monthly');
   await pressControl(page, 'radio', /^Pro, \$7\.99 a month/);
   await pressButton(page, 'Get Pro');
@@ -42,7 +42,7 @@ test('the lesson stays unlocked after an offline restart', async () => {
   const {page, consoleErrors} = await buyProFromLockedLesson();
 
   await page.goto(`${page.url()}&network=offline`);
-  await pressButton(page, new RegExp(`^${lesson.title}, A2, `));
+  await pressButton(page, new RegExp(`${lesson.title}, .*, A2`));
 
   await page.getByRole('button', {name: 'Repeat this step'}).waitFor();
   assert.deepEqual(consoleErrors, []);

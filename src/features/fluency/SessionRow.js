@@ -31,11 +31,15 @@ const SessionRow = ({session, todayDate, onPress}) => {
       title={title}
       subtitle={session.prompt}
       subtitleLineCount={1}
-      label={`${title}, ${session.prompt} ${scoreLabel}`}
+      // Without a label, the row is named by its own text.
+      label={null}
       leading={<IconTile icon={icon} color={color} size={44} />}
       trailing={
         <Tag
           label={score}
+          aria-label={scoreLabel}
+          role="img"
+          accessible
           background={isPerfect ? 'successContainer' : 'surfaceVariant'}
           color={isPerfect ? 'success' : 'textPrimary'}
         />

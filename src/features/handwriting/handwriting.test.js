@@ -33,7 +33,7 @@ describe('input type', () => {
     await state.flushWrites();
 
     await lesson.restartApp();
-    await lesson.pressButton(/^Talk about a budget/);
+    await lesson.pressButton(/Talk about a budget, /);
 
     expect(screen.getByLabelText(WORD)).toHaveDisplayValue('');
   });

@@ -14,63 +14,73 @@ import {formatPercent} from '../../domain/text/formatText.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import {COACH_MODE_ICONS} from '../../theme/index.js';
 
-function getCardState(lesson, record, isLocked) {
+/** Returns what a card shows; stateName is for the states that only an icon tells apart. */
+function getCardContent(lesson, record, isLocked) {
+  const wordList = lesson.wordTexts.join(', ');
   if (isLocked) {
     return {
-      stateLabel: 'Locked',
-      tile: (
-        <IconTile icon={Lock} color="surfaceMuted" iconColor="textSecondary" />
-      ),
-      trailing: <Tag label="Pro" color="textBody" />,
+      subtitle: wordList,
+      stateName: 'Locked',
+      tile: {icon: Lock, color: 'surfaceMuted', iconColor: 'textSecondary'},
+      tag: {label: 'Pro', color: 'textBody'},
     };
   }
   if (record?.progress.state === 'finished') {
-    const status = `Finished · ${formatPercent(getLessonAccuracy(lesson, record))}`;
-    const hasBonus = record.progress.bonusState === 'pending';
+    const bonusTag = {
+      label: 'Bonus',
+      icon: COACH_MODE_ICONS[lesson.coachMode],
+      background: 'accent',
+      color: 'onPrimary',
+    };
     return {
-      status,
-      stateLabel: hasBonus ? `${status}, bonus waiting` : status,
-      tile: <IconTile icon={Check} color="mint" />,
-      trailing: hasBonus ? (
-        <Tag
-          label="Bonus"
-          icon={COACH_MODE_ICONS[lesson.coachMode]}
-          background="accent"
-          color="onPrimary"
-        />
-      ) : undefined,
+      subtitle: `Finished · ${formatPercent(getLessonAccuracy(lesson, record))}`,
+      tile: {icon: Check, color: 'mint'},
+      tag: record.progress.bonusState === 'pending' ? bonusTag : undefined,
     };
   }
   if (record?.progress.state === 'inProgress') {
     const answerCount = getLessonAnswers(lesson, record).length;
-    const status = `In progress · ${answerCount} of ${lesson.stepIds.length} steps`;
-    return {status, stateLabel: status, tile: <IconTile icon={Play} />};
+    return {
+      subtitle: `In progress · ${answerCount} of ${lesson.stepIds.length} steps`,
+      tile: {icon: Play},
+    };
   }
   return {
-    stateLabel: 'Available',
-    tile: (
-      <IconTile color="surfaceMuted">
-        <AppText variant="subheading">{lesson.index}</AppText>
-      </IconTile>
-    ),
+    number: lesson.index,
+    subtitle: wordList,
+    stateName: 'Available',
+    tile: {color: 'surfaceMuted'},
   };
 }
 
 const LessonCard = ({lesson, isLocked, onPress}) => {
   const record = useAppStore(state => state.lessonsById[lesson.id]);
-  const {status, stateLabel, tile, trailing} = getCardState(
+  const {number, subtitle, stateName, tile, tag} = getCardContent(
     lesson,
     record,
     isLocked,
   );
+  // The visible text comes first, in order, so that voice control finds the card.
+  const labelParts = [
+    number,
+    lesson.title,
+    subtitle,
+    tag?.label,
+    lesson.level,
+    stateName,
+  ];
   return (
     <ListItem
       title={lesson.title}
-      subtitle={status ?? lesson.wordTexts.join(', ')}
-      label={`${lesson.title}, ${lesson.level}, ${stateLabel}`}
-      subtitleLineCount={status ? undefined : 1}
-      leading={tile}
-      trailing={trailing}
+      subtitle={subtitle}
+      subtitleLineCount={stateName ? 1 : undefined}
+      label={labelParts.filter(Boolean).join(', ')}
+      leading={
+        <IconTile {...tile}>
+          <AppText variant="subheading">{number}</AppText>
+        </IconTile>
+      }
+      trailing={tag && <Tag {...tag} />}
       onPress={() => onPress(lesson)}
     />
   );

@@ -9,11 +9,12 @@ import {FIELD_APPEARANCES} from '../../theme/index.js';
 const LessonSearchResult = ({lesson, isLocked, onPress}) => {
   const {title, level, fieldId, wordTexts} = lesson;
   const {name} = getFields().find(field => field.id === fieldId);
+  const subtitle = `${name} · ${level}\n${wordTexts.join(', ')}`;
   return (
     <ListItem
       title={title}
-      subtitle={`${name} · ${level}\n${wordTexts.join(', ')}`}
-      label={`${title}, ${name}, ${level}${isLocked ? ', Locked' : ''}`}
+      subtitle={subtitle}
+      label={`${title}, ${subtitle}${isLocked ? ', Locked' : ''}`}
       leading={<IconTile {...FIELD_APPEARANCES[fieldId]} />}
       trailing={
         isLocked ? (

@@ -46,7 +46,7 @@ test('Review opens a finished lesson at its first step', async () => {
     seed: store => answerLesson(store, 'finance-a1-1'),
   });
 
-  await pressButton(/^Talk about a budget, A1, Finished · 100%/);
+  await pressButton(/^Talk about a budget, Finished · 100%/);
   await pressButton(/^Review/);
 
   expect(screen.getByLabelText('Write the word')).toHaveDisplayValue('budget');
@@ -66,7 +66,7 @@ test('search finds a lesson of another field by its word', async () => {
 
   expect(
     screen.getByRole('button', {
-      name: 'Push back on a deadline, Project Management, C1, Locked',
+      name: /^Push back on a deadline, Project Management · C1/,
     }),
   ).toBeOnTheScreen();
 });

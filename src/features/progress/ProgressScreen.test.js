@@ -42,7 +42,7 @@ async function openProgress(seed, services) {
 /** Passes the last seconds of today's goal in a lesson. */
 async function meetGoalInLesson() {
   const app = await renderApp({seed: store => addMinutes(store, [TODAY], 9.9)});
-  await app.pressButton(/^Talk about a budget/);
+  await app.pressButton(/Talk about a budget, /);
   await advanceTime(10 * 1000);
   return app;
 }

@@ -34,7 +34,7 @@ export const scenes = [
   {
     name: 'home-bonus-menu',
     query: {scenario: 'finishedLesson'},
-    prepare: page => pressButton(page, /^Talk about a budget/),
+    prepare: page => pressButton(page, /Talk about a budget, /),
   },
   {
     name: 'search-ideas',

@@ -36,7 +36,7 @@ export async function setDevServerState(page, coachUrl, resource, body) {
 
 /** Opens the bonus step of the scenario's finished lesson from Home. */
 export async function openCase(page) {
-  await pressButton(page, /, A1, Finished/);
+  await pressButton(page, /, Finished · /);
   await pressButton(page, /^(Do bonus|See bonus result)/);
 }
 
