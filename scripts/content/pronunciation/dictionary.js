@@ -5,7 +5,7 @@ import {isVowel, keepLastPrimaryStress, parsePhonemes, SYLLABLE_BOUNDARY} from '
 const MIN_COMPOUND_PART_LENGTH = 3;
 const SHORT_COMPOUND_PARTS = ['up', 'in', 'on', 'un'];
 // Dictionary entries that only look like parts, as in mis-take or Sept-ember.
-const FALSE_COMPOUND_PARTS = ['des', 'dis', 'ember', 'imp', 'mis', 'mist', 'res'];
+const FALSE_COMPOUND_PARTS = ['des', 'dis', 'ember', 'ever', 'imp', 'mis', 'mist', 'res', 'with'];
 
 // CMUdict is inconsistent in these syllables: [spelling, phonemes, replacement].
 const CORRECTIONS = [

@@ -1,3 +1,4 @@
+import {AMBIGUOUS_WEAK_FORMS, chooseAmbiguousForm} from './ambiguousWords.js';
 import {isVowel, parsePhonemes} from './phonemes.js';
 
 const createWordSet = text => new Set(text.split(/\s+/));
@@ -11,15 +12,13 @@ const WEAK_FORMS = new Map(Object.entries({
 const WEAK_FORMS_BEFORE_VOWEL = new Map([['the', 'DH IY0'], ['to', 'T UW0']]);
 
 const UNSTRESSED_WORDS = createWordSet(
-  `i me my you your he him his she her it its we us our they their there i'm i'll i'd i've you're
+  `i me my you your he him his she her it its we us our they their i'm i'll i'd i've you're
   you'll you'd you've he's he'll he'd she's she'll she'd it's we're we'll we'd we've they're they'll
-  they'd they've there's be is been will would shall should could must have has had do does did by
-  in on with per or nor if that some`,
+  they'd they've there's be is been will would shall should could must by
+  in on with per or nor if`,
 );
 const PREPOSITIONS = createWordSet('at for from of to');
-const AUXILIARIES = createWordSet('am is are was were can will would shall should could must have has had do does did');
-const MAIN_VERBS = createWordSet('have has had do does did');
-const INFINITIVE_CUE_PATTERN = /^(to|can|will|would|could|should|must|let's|\w+n't|\w+'ll|\w+'d)$/;
+const AUXILIARIES = createWordSet('am is are was were can will would shall should could must');
 const STRANDING_WORDS = createWordSet(
   `is was are were isn't wasn't would will and but or if when because unless until than as instead by for
   from in into of on to with without during`,
@@ -38,17 +37,10 @@ function isParticle(tokens, index) {
 }
 
 function isStressed(tokens, index) {
-  const {word, tag, endsClause} = tokens[index];
+  const {word, endsClause} = tokens[index];
   const nextToken = endsClause ? undefined : tokens[index + 1];
-  const isMainDo = word === 'do' && INFINITIVE_CUE_PATTERN.test(tokens[index - 1]?.word);
- if (isMainDo || (MAIN_VERBS.has(word) && tag === 'VERB')) {
-    return true;
-  }
   if (AUXILIARIES.has(word)) {
     return !nextToken || (word === 'can' && ELLIPSIS_FOLLOWERS.has(nextToken.word));
-  }
-  if (['there', 'that', 'some'].includes(word)) {
-    return !nextToken || tag === 'ADV' || (word === 'that' && tag === 'DET');
   }
   if (Object.hasOwn(PARTICLE_VERBS, word)) {
     return isParticle(tokens, index) || (tokens[index - 1]?.isHyphenated && !tokens[index].isHyphenated);
@@ -63,6 +55,10 @@ function isStranded(tokens, index) {
 }
 
 export function isUnstressedFunctionWord(tokens, index) {
+  const ambiguousForm = chooseAmbiguousForm(tokens, index);
+  if (ambiguousForm) {
+ return ambiguousForm !== 'stressed';
+}
   const {word} = tokens[index];
   return (WEAK_FORMS.has(word) || UNSTRESSED_WORDS.has(word)) && !isStressed(tokens, index);
 }
@@ -74,6 +70,9 @@ export function hasWeakForm(word) {
 /** The reduced form of an unstressed function word, or undefined where it keeps its full form. */
 export function getWeakForm(tokens, index, nextPhonemes) {
   const {word} = tokens[index];
+  if (chooseAmbiguousForm(tokens, index) === 'weak') {
+ return parsePhonemes(AMBIGUOUS_WEAK_FORMS.get(word));
+}
   if (!WEAK_FORMS.has(word) || isStranded(tokens, index)) {
     return undefined;
   }

@@ -31,7 +31,7 @@ function getWordClass(tokens, index) {
     return 'noun';
   }
   if (DETERMINER_PATTERN.test(previousWord)) {
-    return CLASS_BY_TAG[tag] === 'noun' ? 'noun' : 'adjective';
+    return endsClause || CLASS_BY_TAG[tag] === 'noun' ? 'noun' : 'adjective';
   }
   if (LINKING_VERB_PATTERN.test(previousWord)) {
     return 'adjective';

@@ -13,6 +13,8 @@ test.each([
   ['keeps the boundary of a compound', 'checklist', 'ˈtʃɛkˌlɪst'],
   ['keeps the boundary before a particle', 'backup', 'ˈbækˌʌp'],
   ['finds no compound in a word that only looks like one', 'september', 'sɛpˈtɛmbɚ'],
+  ['finds no compound in "within"', 'within', 'wɪˈðɪn'],
+  ['finds no compound before -ever', 'whenever', 'wɛˈnɛvɚ'],
   ['tells ʌ from ə', 'custom', 'ˈkʌstəm'],
   ['tells ɝ from ɚ', 'server', 'ˈsɝvɚ'],
   ['moves r to the next syllable before a vowel', 'around', 'əˈraʊnd'],

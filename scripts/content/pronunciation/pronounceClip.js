@@ -1,3 +1,4 @@
+import {AMBIGUOUS_WEAK_FORMS} from './ambiguousWords.js';
 import {applyCitationStress, applyCompoundStress, markCompounds} from './compounds.js';
 import {lookUpDictionary, lookUpInflection} from './dictionary.js';
 import {getSemiModalForm, getWeakForm, hasWeakForm, isUnstressedFunctionWord} from './functionWords.js';
@@ -27,6 +28,12 @@ function pronounceOverride(lexicon, token, override) {
   }
   if (override === 'strong' || override === 'stressed') {
     return {phonemes: lookUpWord(lexicon, token), isUnstressed: override === 'strong', isStrongForm: true};
+  }
+  if (override === 'unstressed') {
+    return {phonemes: lookUpWord(lexicon, token), isUnstressed: true};
+  }
+  if (override === 'weak' && AMBIGUOUS_WEAK_FORMS.has(token.word)) {
+    return {phonemes: parsePhonemes(AMBIGUOUS_WEAK_FORMS.get(token.word)), isUnstressed: true};
   }
   return {phonemes: parsePhonemes(override)};
 }

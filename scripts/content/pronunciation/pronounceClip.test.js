@@ -54,6 +54,7 @@ describe('heteronyms', () => {
   test.each([
     ['We record it.', 'rɪˈkɔrd'],
     ['Check the record.', 'ˈrɛkɚd'],
+    ['It is day three of the close.', 'ˈkloʊz'],
     ['She records the calls.', 'rɪˈkɔrdz'],
     ['It is estimated.', 'ˈɛstəˌmeɪtɪd'],
     ['The site went live.', 'ˈlaɪv'],
@@ -88,6 +89,13 @@ describe('overrides', () => {
 
   test('stress a function word', () => {
     expect(getIpa('We are late.', {are: 'stressed'})).toBe('wi ˈɑr ˈleɪt');
+  });
+
+  test.each([
+    ['weak', 'ðət'],
+    ['unstressed', 'ðæt'],
+  ])('select the %s form of a function word', (form, expectedIpa) => {
+    expect(getIpa('That we left.', {that: form})).toBe(`${expectedIpa} wi ˈlɛft`);
   });
 
   test('one that matches no word is an error', () => {
