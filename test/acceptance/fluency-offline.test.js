@@ -126,7 +126,8 @@ test('a past session reopens with its marks after a restart', async () => {
   await restartApp();
 
   await pressControl('tab', 'Fluency Lab');
-  await pressButton(/^Past simple · Today.*1\/2/);
+  expect(screen.getByLabelText('1/2 verbs right')).toBeOnTheScreen();
+  await pressButton('Past simple · Today');
 
   expect(
     screen.getByLabelText(

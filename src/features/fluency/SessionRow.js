@@ -39,7 +39,6 @@ const SessionRow = ({session, todayDate, onPress}) => {
           label={score}
           aria-label={scoreLabel}
           role="img"
-          accessible
           background={isPerfect ? 'successContainer' : 'surfaceVariant'}
           color={isPerfect ? 'success' : 'textPrimary'}
         />
