@@ -47,6 +47,20 @@ test('a used allowance shows the renewal date and disables Start', async () => {
   expect(getButton('Start')).toBeDisabled();
 });
 
+test('the last chat of a cycle can be started again after leaving it while it connects', async () => {
+  const {coachClient, openCase, pressButton} = await renderCoachCase(CHAT_CASE);
+  await openCase();
+  coachClient.setDelay(5000);
+  await pressButton('Start');
+  await pressButton('Back');
+  coachClient.setDelay(0);
+  coachClient.setUsage({chatsUsed: 40});
+
+  await openCase();
+
+  expect(getButton('Start')).toBeEnabled();
+});
+
 test('Retry enables Start once the server is reachable', async () => {
   const {coachClient, openCase, pressButton} = await renderCoachCase(CHAT_CASE);
   coachClient.failRequests('fetchUsage', 'unreachable');

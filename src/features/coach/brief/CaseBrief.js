@@ -62,9 +62,9 @@ const CaseBrief = ({coachCase, session, wasCallSilent}) => {
   const status = getReopenStatus(session);
   const statusNotice = getStatusNotice(session, mode, wasCallSilent);
   const remainingCount = usage && getRemainingAllowance(usage, mode);
-  // A started session is already paid for or may get a refund, so the server decides.
+  // A stored session may be paid for already or get a refund, so the server decides.
   const limitProblem =
-    status === 'briefed' && remainingCount === 0
+    !session && remainingCount === 0
       ? {kind: 'cycleLimit', nextCycleStart: usage.nextCycleStart}
       : null;
   const blockingProblem = usageProblem ?? limitProblem;
