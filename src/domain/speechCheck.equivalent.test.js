@@ -1,15 +1,4 @@
-import {checkSpeech} from './speechCheck.js';
-
-const parsePairs = table =>
-  table
-    .trim()
-    .split('\n')
-    .map(line => line.trim().split(' | '));
-
-const getAccuracies = (left, right) => [
-  checkSpeech(left, right).accuracy,
-  checkSpeech(right, left).accuracy,
-];
+import {getAccuracies, parsePairs} from '../../test/speechPairs.js';
 
 const PAIRS_BY_KIND = {
   cardinals: `

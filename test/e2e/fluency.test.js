@@ -50,7 +50,7 @@ test('a session that is stopped early reopens after a reload', async () => {
 
   await page.reload();
   await pressControl(page, 'tab', 'Fluency Lab');
-  await pressButton(page, /^Past simple · Today.*1\/2/);
+  await pressButton(page, /^Past simple · Today.*1\/2 verbs right$/);
 
   await page.getByRole('img', {name: MARKED_STORY}).waitFor();
   assert.deepEqual(consoleErrors, []);

@@ -66,7 +66,7 @@ test('search finds a lesson of another field by its word', async () => {
 
   expect(
     screen.getByRole('button', {
-      name: /^Push back on a deadline, Project Management · C1/,
+      name: /^Push back on a deadline, Project Management · C1.*, Locked$/s,
     }),
   ).toBeOnTheScreen();
 });
