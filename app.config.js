@@ -23,9 +23,10 @@ const COLLECTED_DATA_TYPES = [
 }));
 
 const FONT_FILES = [
-  'nunito/600SemiBold/Nunito_600SemiBold.ttf',
-  'nunito/800ExtraBold/Nunito_800ExtraBold.ttf',
-  'inter/400Regular/Inter_400Regular.ttf',
+  '@expo-google-fonts/nunito/600SemiBold/Nunito_600SemiBold.ttf',
+  '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf',
+  '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  'lucide-static/font/lucide.ttf',
 ];
 
 /** rootPath leads from the Expo project root to the repository root. */
@@ -73,8 +74,7 @@ export function createAppConfig(rootPath) {
         'expo-font',
         {
           fonts: FONT_FILES.map(
-            fileName =>
-              `${rootPath}/node_modules/@expo-google-fonts/${fileName}`,
+            fileName => `${rootPath}/node_modules/${fileName}`,
           ),
         },
       ],

@@ -27,7 +27,6 @@ const restrictImports = (files, directories, ...extraPatterns) => ({
     'no-restricted-imports': [
       'error',
       {
-        paths: [{name: 'lucide-react-native', message: 'Import one icon.'}],
         patterns: [
           createDirectoryPattern([...TOOLING_DIRECTORIES, ...directories]),
           ...extraPatterns,

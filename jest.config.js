@@ -2,7 +2,7 @@ import expoPreset from 'jest-expo/jest-preset.js';
 
 const PLAIN_DIRECTORIES = '{src/domain,src/course,scripts,protocol}';
 const ES_MODULE_PACKAGES =
-  'react-error-boundary|lucide-react-native|gifted-charts-core|cmu-pronouncing-dictionary|p-limit|yocto-queue';
+  'react-error-boundary|gifted-charts-core|cmu-pronouncing-dictionary|p-limit|yocto-queue';
 
 const [expoIgnorePattern, ...otherIgnorePatterns] =
   expoPreset.transformIgnorePatterns;

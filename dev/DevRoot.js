@@ -1,6 +1,7 @@
 import {use} from 'react';
 import {StyleSheet, View} from 'react-native';
 import App from '../App.js';
+import {ThemeProvider} from '../src/theme/index.js';
 import {useDevStore} from './devStore.js';
 import DevPanel from './panel/DevPanel.js';
 import TranscriptPrompt from './panel/TranscriptPrompt.js';
@@ -13,10 +14,12 @@ const DevRoot = ({services, preparation}) => {
   return (
     <View style={styles.root}>
       {isAppMounted && <App services={services} />}
-      {!areToolsHidden && speechRecognizer.listeningStore && (
-        <TranscriptPrompt speechRecognizer={speechRecognizer} />
-      )}
-      {!areToolsHidden && <DevPanel services={services} />}
+      <ThemeProvider>
+        {!areToolsHidden && speechRecognizer.listeningStore && (
+          <TranscriptPrompt speechRecognizer={speechRecognizer} />
+        )}
+        {!areToolsHidden && <DevPanel services={services} />}
+      </ThemeProvider>
     </View>
   );
 };

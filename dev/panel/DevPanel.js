@@ -1,4 +1,3 @@
-import Wrench from 'lucide-react-native/icons/wrench';
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import AppText from '../../src/components/AppText.js';
@@ -35,7 +34,7 @@ const DevPanel = ({services}) => {
         hitSlop={spacing.sm}
         onPress={() => setIsOpen(true)}
         style={styles.handle}>
-        <Icon icon={Wrench} color="textSecondary" size={12} />
+        <Icon icon="wrench" color="textSecondary" size={12} />
       </Touchable>
     );
   }

@@ -1,7 +1,3 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Snail from 'lucide-react-native/icons/snail';
-
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import {useStore} from 'zustand';
 import {useServices} from '../services/ServicesContext.js';
 import {MIN_TARGET_SIZE} from '../theme/index.js';
@@ -26,8 +22,7 @@ const AudioButtons = ({
   const getButtonProps = (rate, icon, label) =>
     playingRate === rate
       ? {
-          icon: Pause,
-          isFilled: true,
+          icon: 'pause',
           label: `Stop ${subject}`,
           onPress: audioPlayer.stop,
         }
@@ -43,14 +38,14 @@ const AudioButtons = ({
   return (
     <Row>
       <IconButton
-        {...getButtonProps(1, Volume2, `Play ${subject}`)}
+        {...getButtonProps(1, 'volume-2', `Play ${subject}`)}
         background="primary"
         color="onPrimary"
         size={size}
         isDisabled={isDisabled}
       />
       <IconButton
-        {...getButtonProps(SLOW_RATE, Snail, `Play ${subject} slowly`)}
+        {...getButtonProps(SLOW_RATE, 'snail', `Play ${subject} slowly`)}
         background="surfaceVariant"
         size={Math.max(MIN_TARGET_SIZE, size * 0.8)}
         isDisabled={isDisabled}

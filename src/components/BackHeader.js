@@ -1,6 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import X from 'lucide-react-native/icons/x';
 import {StyleSheet} from 'react-native';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
@@ -13,7 +11,7 @@ const BackHeader = ({title, isClose, children}) => {
   return (
     <Row isSpread>
       <IconButton
-        icon={isClose ? X : ArrowLeft}
+        icon={isClose ? 'x' : 'arrow-left'}
         label={isClose ? 'Close' : 'Back'}
         onPress={() => navigation.goBack()}
       />

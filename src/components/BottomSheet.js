@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook, spacing} from '../theme/index.js';
@@ -36,7 +35,7 @@ const BottomSheet = ({title, onClose, children}) => {
               {title}
             </AppText>
             <IconButton
-              icon={X}
+              icon="x"
               label="Close"
               background="surfaceVariant"
               onPress={onClose}

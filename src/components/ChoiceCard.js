@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import {createStylesHook, radii, spacing} from '../theme/index.js';
 import Icon from './Icon.js';
@@ -16,7 +15,7 @@ const ChoiceCard = ({isSelected, style, children, ...touchableProps}) => {
       {children}
       {isSelected && (
         <View style={styles.badge}>
-          <Icon icon={Check} color="onPrimary" size={16} />
+          <Icon icon="check" color="onPrimary" size={16} />
         </View>
       )}
     </Touchable>

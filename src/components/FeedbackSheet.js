@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import AppText from './AppText.js';
 import IconTile from './IconTile.js';
@@ -17,7 +15,7 @@ const FeedbackSheet = ({isCorrect, title, message, children}) => {
     <SheetPanel>
       <Row>
         <IconTile
-          icon={isCorrect ? Check : X}
+          icon={isCorrect ? 'check' : 'x'}
           color={isCorrect ? 'mint' : 'coral'}
         />
         <ScrollView

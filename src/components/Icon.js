@@ -1,25 +1,28 @@
-import {View} from 'react-native';
+import codePoints from 'lucide-static/font/codepoints.json';
+import {StyleSheet, Text} from 'react-native';
 import {useColors} from '../theme/index.js';
 
-/** Draws a decorative Lucide icon in colour tokens. */
-const Icon = ({
-  icon: LucideIcon,
-  color = 'textPrimary',
-  fill = 'transparent',
-  size = 22,
-  strokeWidth = 2.2,
-}) => {
+/**
+ * Draws the decorative Lucide icon that icon names, in a colour token. A glyph
+ * is one native view, where an SVG icon is one for each of its shapes.
+ */
+const Icon = ({icon, color = 'textPrimary', size = 22}) => {
   const colors = useColors();
   return (
-    <View aria-hidden>
-      <LucideIcon
-        color={colors[color]}
-        fill={colors[fill]}
-        size={size}
-        strokeWidth={strokeWidth}
-      />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[
+        styles.glyph,
+        {fontSize: size, lineHeight: size, color: colors[color]},
+      ]}>
+      {String.fromCodePoint(codePoints[icon])}
+    </Text>
   );
 };
+
+const styles = StyleSheet.create({
+  glyph: {fontFamily: 'lucide', includeFontPadding: false},
+});
 
 export default Icon;

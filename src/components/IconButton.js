@@ -9,7 +9,6 @@ const IconButton = ({
   background = 'surface',
   color = 'textBody',
   size = MIN_TARGET_SIZE,
-  isFilled,
   isDisabled,
   ...touchableProps
 }) => {
@@ -23,12 +22,7 @@ const IconButton = ({
         isDisabled && styles.disabled,
       ]}
       {...touchableProps}>
-      <Icon
-        icon={icon}
-        color={color}
-        fill={isFilled ? color : undefined}
-        size={Math.max(22, size * 0.44)}
-      />
+      <Icon icon={icon} color={color} size={Math.max(22, size * 0.44)} />
     </Touchable>
   );
 };

@@ -59,7 +59,7 @@ const Illustration = ({icon, color = 'accent'}) => {
         <Circle cx={205} cy={68} r={5} fill={colors.coral} />
         <Circle cx={12} cy={88} r={4} fill={colors.orange} />
       </Svg>
-      <Icon icon={icon} color="onPrimary" size={48} strokeWidth={2} />
+      <Icon icon={icon} color="onPrimary" size={48} />
     </View>
   );
 };

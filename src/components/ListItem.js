@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import {radii, spacing, useColors} from '../theme/index.js';
 import AppText from './AppText.js';
@@ -12,7 +11,7 @@ const ListItem = ({
   subtitleLineCount,
   leading,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} color="textBody" />,
+  trailing = onPress && <Icon icon="chevron-right" color="textBody" />,
   background = 'surface',
   label = [title, subtitle].filter(Boolean).join(', '),
   style,

@@ -1,4 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
 import {StyleSheet, View} from 'react-native';
 import {radii, spacing, useColors} from '../theme/index.js';
 import AppText from './AppText.js';
@@ -16,7 +15,7 @@ const TONES = {
 const Notice = ({
   title,
   message,
-  icon = Info,
+  icon = 'info',
   tone = 'info',
   actionLabel,
   onAction,

@@ -1,13 +1,7 @@
-import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ProgressCircle} from 'react-native-progress/Circle';
-import {
-  useAnimatedReaction,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
-import {durations, useColors} from '../theme/index.js';
+import {radii, useColors} from '../theme/index.js';
+import RingArc from './RingArc.js';
+import {useIsPastFirstFrame} from './useIsPastFirstFrame.js';
 
 /** A ring that fills to progress (0 to 1), with its children in the centre. */
 const ProgressRing = ({
@@ -20,38 +14,37 @@ const ProgressRing = ({
   children,
 }) => {
   const colors = useColors();
-  const animatedProgress = useSharedValue(0);
-  const [drawnProgress, setDrawnProgress] = useState(0);
-
-  useEffect(() => {
-    animatedProgress.set(
-      withTiming(Math.min(1, progress), {duration: durations.slow}),
-    );
-  }, [animatedProgress, progress]);
-
-  useAnimatedReaction(
-    () => animatedProgress.get(),
-    value => scheduleOnRN(setDrawnProgress, value),
-  );
-
+  // The ring starts empty, so its first frame needs neither Reanimated nor SVG.
+  const isPastFirstFrame = useIsPastFirstFrame();
   return (
-    <View accessible role="img" aria-label={label}>
-      <ProgressCircle
-        progress={drawnProgress}
-        size={size}
-        thickness={thickness}
-        borderWidth={0}
-        strokeCap={drawnProgress > 0 ? 'round' : 'butt'}
-        color={colors[color]}
-        unfilledColor={colors[trackColor]}
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.ring, {width: size, height: size}]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.track,
+          {borderWidth: thickness, borderColor: colors[trackColor]},
+        ]}
       />
-      <View style={[StyleSheet.absoluteFill, styles.center]}>{children}</View>
+      {isPastFirstFrame && (
+        <RingArc
+          progress={progress}
+          size={size}
+          thickness={thickness}
+          color={colors[color]}
+        />
+      )}
+      {children}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  center: {alignItems: 'center', justifyContent: 'center'},
+  ring: {alignItems: 'center', justifyContent: 'center'},
+  track: {borderRadius: radii.round},
 });
 
 export default ProgressRing;

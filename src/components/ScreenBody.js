@@ -1,28 +1,22 @@
-import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {contentColumn, spacing} from '../theme/index.js';
 
-/** Scrolling content above a footer that stays clear of the keyboard. */
+/** Scrolling content above a fixed footer. Content with a text field uses FormBody. */
 const ScreenBody = ({
   footer,
   isCentered,
   scrollRef,
+  scrollComponent: ScrollComponent = ScrollView,
   children,
   ...scrollProps
 }) => {
   const {bottom} = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={styles.body}>
-      <KeyboardAwareScrollView
+      <ScrollComponent
         ref={scrollRef}
         tabIndex={0}
-        bottomOffset={footerHeight + spacing.sm}
         keyboardShouldPersistTaps="handled"
         style={styles.body}
         contentContainerStyle={[
@@ -32,14 +26,8 @@ const ScreenBody = ({
         ]}
         {...scrollProps}>
         {children}
-      </KeyboardAwareScrollView>
-      {footer && (
-        <KeyboardStickyView
-          offset={{opened: bottom}}
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-          {footer}
-        </KeyboardStickyView>
-      )}
+      </ScrollComponent>
+      {footer}
     </View>
   );
 };

@@ -1,5 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import {MAX_SEARCH_LENGTH} from '../config/inputLimits.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
@@ -15,11 +13,11 @@ const SearchField = ({label, value, onChangeText, ...fieldProps}) => (
     maxLength={MAX_SEARCH_LENGTH}
     value={value}
     onChangeText={onChangeText}
-    leading={<Icon icon={Search} color="textSecondary" size={20} />}
+    leading={<Icon icon="search" color="textSecondary" size={20} />}
     trailing={
       value !== '' && (
         <IconButton
-          icon={X}
+          icon="x"
           label="Clear search"
           onPress={() => onChangeText('')}
         />

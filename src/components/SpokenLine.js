@@ -1,4 +1,3 @@
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -43,7 +42,7 @@ const SpokenLine = ({clip, caption}) => {
           </AppText>
         </View>
         <Icon
-          icon={Volume2}
+          icon="volume-2"
           color={isPlaying ? 'link' : 'textSecondary'}
           size={18}
         />

@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {
@@ -97,8 +95,8 @@ const TextField = ({
           }}
           {...inputProps}
         />
-        {status === 'right' && <Icon icon={Check} color="success" />}
-        {status === 'wrong' && <Icon icon={X} color="error" />}
+        {status === 'right' && <Icon icon="check" color="success" />}
+        {status === 'wrong' && <Icon icon="x" color="error" />}
         {trailing}
       </View>
       {message ? (

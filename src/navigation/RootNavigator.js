@@ -1,10 +1,8 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {ROUTES} from '../config/routeNames.js';
 import {OnboardingScreen} from '../features/onboarding/index.js';
-import {useEntitlementSync} from '../features/paywall/index.js';
-import {Celebrations} from '../features/progress/index.js';
 import {useServices} from '../services/ServicesContext.js';
 import {useAppStore} from '../store/StoreContext.js';
 import {useColors} from '../theme/index.js';
@@ -29,7 +27,6 @@ const RootNavigator = () => {
     }),
     [colors],
   );
-  useEntitlementSync();
 
   return (
     <NavigationContainer theme={theme}>
@@ -46,9 +43,8 @@ const RootNavigator = () => {
           <Stack.Screen name={ROUTES.onboarding} component={OnboardingScreen} />
         )}
       </Stack.Navigator>
-      <Celebrations />
     </NavigationContainer>
   );
 };
 
-export default RootNavigator;
+export default memo(RootNavigator);

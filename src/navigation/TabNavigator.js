@@ -1,9 +1,4 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import House from 'lucide-react-native/icons/house';
-import Mic from 'lucide-react-native/icons/mic';
-import Settings from 'lucide-react-native/icons/settings';
 import {ROUTES} from '../config/routeNames.js';
 import TabBar from './TabBar.js';
 
@@ -14,28 +9,28 @@ const SCREEN_OPTIONS = {headerShown: false, freezeOnBlur: true};
 const TAB_SCREENS = [
   {
     name: ROUTES.home,
-    options: {title: 'Home', icon: House},
+    options: {title: 'Home', icon: 'house'},
     getComponent: () => require('../features/home/index.js').HomeScreen,
   },
   {
     name: ROUTES.words,
-    options: {title: 'My Words', icon: BookOpen},
+    options: {title: 'My Words', icon: 'book-open'},
     getComponent: () => require('../features/words/index.js').WordsScreen,
   },
   {
     name: ROUTES.fluencyLab,
-    options: {title: 'Fluency Lab', icon: Mic},
+    options: {title: 'Fluency Lab', icon: 'mic'},
     getComponent: () =>
       require('../features/fluency/index.js').FluencyLabScreen,
   },
   {
     name: ROUTES.progress,
-    options: {title: 'Progress', icon: ChartColumn},
+    options: {title: 'Progress', icon: 'chart-column'},
     getComponent: () => require('../features/progress/index.js').ProgressScreen,
   },
   {
     name: ROUTES.settings,
-    options: {title: 'Settings', icon: Settings},
+    options: {title: 'Settings', icon: 'settings'},
     getComponent: () => require('../features/settings/index.js').SettingsScreen,
   },
 ];

@@ -1,8 +1,15 @@
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {ROUTES} from '../config/routeNames.js';
 
 const FROM_BOTTOM = {animation: 'slide_from_bottom'};
 // A stray swipe must not end a live recording or call.
 const NO_BACK_SWIPE = {gestureEnabled: false};
+
+// At the app's root the provider would load Reanimated before Home. No route with
+// this layout opens above another one, so there is one provider at a time.
+const renderKeyboardLayout = ({children}) => (
+  <KeyboardProvider preload={false}>{children}</KeyboardProvider>
+);
 
 /** The screens above the tabs. Each loads on its first visit, not at launch. */
 export const STACK_SCREENS = [
@@ -13,6 +20,7 @@ export const STACK_SCREENS = [
   {
     name: ROUTES.lesson,
     getComponent: () => require('../features/lesson/index.js').LessonScreen,
+    layout: renderKeyboardLayout,
   },
   {
     name: ROUTES.summary,
@@ -34,6 +42,7 @@ export const STACK_SCREENS = [
   {
     name: ROUTES.practice,
     getComponent: () => require('../features/words/index.js').PracticeScreen,
+    layout: renderKeyboardLayout,
   },
   {
     name: ROUTES.fluencySession,
@@ -53,6 +62,7 @@ export const STACK_SCREENS = [
   {
     name: ROUTES.coachChat,
     getComponent: () => require('../features/coach/index.js').CoachChatScreen,
+    layout: renderKeyboardLayout,
   },
   {
     name: ROUTES.coachCall,

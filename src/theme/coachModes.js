@@ -1,4 +1,1 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Phone from 'lucide-react-native/icons/phone';
-
-export const COACH_MODE_ICONS = {chat: MessageCircle, call: Phone};
+export const COACH_MODE_ICONS = {chat: 'message-circle', call: 'phone'};

@@ -1,8 +1,8 @@
-import {useColorScheme} from 'react-native';
-import {darkColors, lightColors} from './colors.js';
+import {useContext} from 'react';
+import {ColorsContext} from './ThemeProvider.js';
 
 export function useColors() {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useContext(ColorsContext);
 }
 
 /** Returns a hook for the style sheet that createStyles builds, once per theme. */

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {Rating, createEmptyCard, fsrs} from 'ts-fsrs';
+import * as v from 'valibot';
 import {lessonWordsSchema} from '../../store/records/wordsRecord.js';
 import {scheduleReview} from './scheduleReview.js';
 
@@ -65,7 +66,7 @@ test('answers on dates in any order give a valid record that is due later', () =
         let card = null;
         for (const {answer, date} of reviews) {
           card = scheduleReview(card, answer, date);
-          lessonWordsSchema.parse({a: {...record, card}});
+          v.parse(lessonWordsSchema, {a: {...record, card}});
           expect(card.dueDate > date).toBe(true);
         }
       },

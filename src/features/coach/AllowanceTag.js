@@ -1,5 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {StyleSheet} from 'react-native';
 import Tag from '../../components/Tag.js';
 import {formatCount} from '../../domain/text/formatText.js';
@@ -8,7 +6,7 @@ import {radii, spacing} from '../../theme/index.js';
 /** count is the chats or the minutes that remain, according to mode. */
 const AllowanceTag = ({mode, count, ...tagProps}) => (
   <Tag
-    icon={mode === 'chat' ? MessageCircle : Clock}
+    icon={mode === 'chat' ? 'message-circle' : 'clock'}
     label={`${mode === 'chat' ? formatCount(count, 'chat') : `${count} min`} left`}
     background="surface"
     color="textBody"

@@ -1,12 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import dayjs from 'dayjs';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Lock from 'lucide-react-native/icons/lock';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Notice from '../../components/Notice.js';
 import {ROUTES} from '../../config/routeNames.js';
 import {useServices} from '../../services/ServicesContext.js';
@@ -15,38 +8,38 @@ export const OFFLINE_PROBLEM = {kind: 'offline'};
 
 const NOTICES_BY_KIND = {
   offline: {
-    icon: WifiOff,
+    icon: 'wifi-off',
     title: 'Connect to the internet to talk to your coach',
   },
-  slow: {icon: Hourglass, title: 'Still connecting…', action: 'retry'},
+  slow: {icon: 'hourglass', title: 'Still connecting…', action: 'retry'},
   unreachable: {
-    icon: CloudOff,
+    icon: 'cloud-off',
     tone: 'error',
     title: 'We can’t reach your coach',
     message: 'Check your connection and try again.',
     action: 'retry',
   },
   refused: {
-    icon: CloudOff,
+    icon: 'cloud-off',
     tone: 'error',
     title: 'Your coach can’t answer now',
     message: 'Please try again in a moment.',
     action: 'retry',
   },
   interrupted: {
-    icon: PhoneOff,
+    icon: 'phone-off',
     tone: 'error',
     title: 'The call stopped',
     action: 'retry',
   },
   throttled: {
-    icon: Hourglass,
+    icon: 'hourglass',
     title: 'Please wait a minute',
     message: 'Your coach needs a short break.',
     action: 'retry',
   },
   callInProgress: {
-    icon: PhoneOff,
+    icon: 'phone-off',
     title: 'You are in another call',
     message: 'End it on your other device, then try again.',
     action: 'retry',
@@ -56,13 +49,13 @@ const NOTICES_BY_KIND = {
     message: 'Tap End to get your score.',
   },
   planInactive: {
-    icon: Lock,
+    icon: 'lock',
     title: 'We can’t find your Pro + AI plan',
     message: 'Restore your purchase or choose a plan.',
     action: 'openPlans',
   },
   microphoneDenied: {
-    icon: MicOff,
+    icon: 'mic-off',
     title: 'Deskspeak can’t hear you',
     message: 'Allow the microphone in your settings to make a call.',
     action: 'openSettings',
@@ -75,7 +68,7 @@ function getCycleLimitNotice({nextCycleStart}, mode) {
     ? `on ${dayjs(nextCycleStart).format('MMMM D')}`
     : 'when your plan renews';
   return {
-    icon: CalendarClock,
+    icon: 'calendar-clock',
     title: `You used all your ${unit}`,
     message: `You get new ${unit} ${renewal}.`,
     action: 'openPlans',

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
 import AppText from '../../components/AppText.js';
 import BottomSheet from '../../components/BottomSheet.js';
@@ -26,7 +25,7 @@ const ReportSheet = ({session, text, onClose}) => {
         <>
           <Notice
             tone="success"
-            icon={Check}
+            icon="check"
             title="Thanks. We got your report."
           />
           <Button label="Done" onPress={onClose} />

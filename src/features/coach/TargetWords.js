@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import {memo} from 'react';
 import Row from '../../components/Row.js';
 import Tag from '../../components/Tag.js';
@@ -24,7 +23,7 @@ const TargetWords = ({
             role="img"
             aria-label={`${word}, used`}
             label={word}
-            icon={Check}
+            icon="check"
             background="mint"
             color="onPrimary"
           />

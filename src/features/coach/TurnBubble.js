@@ -1,4 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ChatBubble from '../../components/ChatBubble.js';
@@ -35,7 +34,7 @@ const TurnBubble = ({turn, characterName, isInverse, onReport}) => {
           label="Report this message"
           onPress={() => onReport(text)}
           style={styles.report}>
-          <Icon icon={Flag} color="textSecondary" size={15} />
+          <Icon icon="flag" color="textSecondary" size={15} />
         </Touchable>
       )}
     </View>

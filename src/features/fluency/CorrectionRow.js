@@ -1,4 +1,3 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
@@ -18,7 +17,7 @@ const CorrectionRow = ({text, suggestion, note, count}) => {
         <AppText variant="bodyLarge" color="error" style={styles.original}>
           {text}
         </AppText>
-        <Icon icon={ArrowRight} color="textSecondary" size={18} />
+        <Icon icon="arrow-right" color="textSecondary" size={18} />
         <AppText variant="subheading" color="success">
           {suggestion}
         </AppText>

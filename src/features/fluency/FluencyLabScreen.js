@@ -1,5 +1,4 @@
 import {useScrollToTop} from '@react-navigation/native';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -25,7 +24,7 @@ const NoSessions = () => (
     subtitle="Speak freely. We’ll mark your verbs and keep the result for you."
     leading={
       <IconTile
-        icon={AudioLines}
+        icon="audio-lines"
         color="surfaceVariant"
         iconColor="link"
         size={44}

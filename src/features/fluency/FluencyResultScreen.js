@@ -1,8 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Search from 'lucide-react-native/icons/search';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import BackHeader from '../../components/BackHeader.js';
@@ -34,7 +29,7 @@ const NoVerbs = ({session}) => {
   return (
     <View>
       <EmptyState
-        icon={Search}
+        icon="search"
         color={color}
         title={formatVerbScore(session)}
         message={`We didn’t hear the ${name.toLowerCase()} this time. Try full sentences, like this:`}
@@ -55,12 +50,12 @@ const FluencyResultScreen = ({navigation, route}) => {
 
   const retryAction = {
     label: 'Try this prompt again',
-    icon: RotateCcw,
+    icon: 'rotate-ccw',
     onPress: () => navigation.replace(ROUTES.fluencySession, {tense, prompt}),
   };
   const nextPromptAction = {
     label: 'Try another prompt',
-    icon: Mic,
+    icon: 'mic',
     onPress: () =>
       navigation.popTo(ROUTES.tabs, {
         screen: ROUTES.fluencyLab,
@@ -84,7 +79,7 @@ const FluencyResultScreen = ({navigation, route}) => {
         }>
         {session.isInterrupted && (
           <Notice
-            icon={MicOff}
+            icon="mic-off"
             title="The recording stopped early"
             message="We kept what you said."
           />
@@ -106,7 +101,7 @@ const FluencyResultScreen = ({navigation, route}) => {
         </Card>
         {hasVerbs && corrections.length === 0 && (
           <Notice
-            icon={Check}
+            icon="check"
             tone="success"
             title="Nothing to fix"
             message="Every verb we checked was right. Well done!"

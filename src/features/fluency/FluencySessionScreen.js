@@ -1,6 +1,4 @@
 import {useKeepAwake} from 'expo-keep-awake';
-import Mic from 'lucide-react-native/icons/mic';
-import Check from 'lucide-react-native/icons/check';
 import {useEffect, useEffectEvent} from 'react';
 import BackHeader from '../../components/BackHeader.js';
 import Button from '../../components/Button.js';
@@ -37,7 +35,7 @@ const ListeningControls = ({speechInput}) => {
       <LevelMeter level={speechInput.level} />
       <Button
         label={pendingLabel ?? 'I’m done'}
-        icon={Check}
+        icon="check"
         isLoading={pendingLabel !== null}
         onPress={speechInput.stopListening}
       />
@@ -93,7 +91,7 @@ const FluencySession = ({navigation, tense, prompt}) => {
           ) : (
             <Button
               label={failureStatus ? 'Try again' : 'Start speaking'}
-              icon={Mic}
+              icon="mic"
               onPress={speechInput.startListening}
             />
           )}

@@ -1,5 +1,3 @@
-import Mic from 'lucide-react-native/icons/mic';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useState} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -29,7 +27,7 @@ const PromptCard = ({tense, lastPrompt, onStart}) => {
           Speak for {SESSION_SECONDS} seconds
         </AppText>
         <IconButton
-          icon={RefreshCw}
+          icon="refresh-cw"
           label="Change prompt"
           background="inverseOverlay"
           color="onInverse"
@@ -41,7 +39,7 @@ const PromptCard = ({tense, lastPrompt, onStart}) => {
       </AppText>
       <Button
         label="Start speaking"
-        icon={Mic}
+        icon="mic"
         onPress={() => onStart(prompt)}
         style={styles.button}
       />

@@ -1,13 +1,7 @@
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
-import FastForward from 'lucide-react-native/icons/fast-forward';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Rewind from 'lucide-react-native/icons/rewind';
-import Split from 'lucide-react-native/icons/split';
-
 export const TENSES = {
   presentSimple: {
     name: 'Present simple',
-    icon: Repeat,
+    icon: 'repeat',
     color: 'cyan',
     form: 'Add -s after he, she or it',
     example: 'I plan the work, and she checks it.',
@@ -15,7 +9,7 @@ export const TENSES = {
   },
   pastSimple: {
     name: 'Past simple',
-    icon: Rewind,
+    icon: 'rewind',
     color: 'accent',
     form: 'Verb + -ed, or its own past form',
     example: 'I called a client, and we met at ten.',
@@ -23,7 +17,7 @@ export const TENSES = {
   },
   presentPerfect: {
     name: 'Present perfect',
-    icon: CircleCheckBig,
+    icon: 'circle-check-big',
     color: 'mint',
     form: 'Have or has + done, seen, worked…',
     example: 'I have sent it, and she has read it.',
@@ -31,7 +25,7 @@ export const TENSES = {
   },
   futureWill: {
     name: 'Future “will”',
-    icon: FastForward,
+    icon: 'fast-forward',
     color: 'violet',
     form: 'Will or won’t + verb',
     example: 'I will call today. It won’t take long.',
@@ -39,7 +33,7 @@ export const TENSES = {
   },
   conditional: {
     name: 'Conditional',
-    icon: Split,
+    icon: 'split',
     color: 'orange',
     form: 'If + past form, then would + verb',
     example: 'If I had time, I would help you.',

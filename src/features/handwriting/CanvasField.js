@@ -1,5 +1,3 @@
-import Eraser from 'lucide-react-native/icons/eraser';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import IconButton from '../../components/IconButton.js';
@@ -25,14 +23,14 @@ const CanvasField = ({
         <AppText variant="label">{label}</AppText>
         <Row gap="sm">
           <IconButton
-            icon={Undo2}
+            icon="undo-2"
             label={`Undo: ${label}`}
             background="surfaceVariant"
             isDisabled={readOnly || !hasStrokes}
             onPress={() => onUpdateStrokes(strokes => strokes.slice(0, -1))}
           />
           <IconButton
-            icon={Eraser}
+            icon="eraser"
             label={`Clear: ${label}`}
             background="surfaceVariant"
             isDisabled={readOnly || !(hasStrokes || value)}

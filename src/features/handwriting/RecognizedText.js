@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
@@ -34,8 +32,8 @@ const RecognizedText = ({text, ink, status}) => {
         color={ink.isPending ? 'textSecondary' : 'textPrimary'}>
         {text}
       </AppText>
-      {status === 'right' && <Icon icon={Check} color="success" />}
-      {status === 'wrong' && <Icon icon={X} color="error" />}
+      {status === 'right' && <Icon icon="check" color="success" />}
+      {status === 'wrong' && <Icon icon="x" color="error" />}
     </Row>
   );
 };

@@ -1,4 +1,3 @@
-import Eraser from 'lucide-react-native/icons/eraser';
 import {StyleSheet} from 'react-native';
 import IconButton from '../../components/IconButton.js';
 import TextField from '../../components/TextField.js';
@@ -27,7 +26,7 @@ const StylusField = ({ruling, ...fieldProps}) => {
         value !== '' &&
         !readOnly && (
           <IconButton
-            icon={Eraser}
+            icon="eraser"
             label={`Clear: ${label}`}
             onPress={() => onChangeText('')}
           />

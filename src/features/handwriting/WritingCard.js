@@ -1,5 +1,3 @@
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -21,7 +19,7 @@ const WritingCard = ({form, isReadOnly, children}) => {
       {form.isHandwritingAvailable && !isReadOnly && (
         <Button
           variant="link"
-          icon={isTyping ? PencilLine : Keyboard}
+          icon={isTyping ? 'pencil-line' : 'keyboard'}
           label={isTyping ? 'Write by hand' : 'Type instead'}
           onPress={form.toggleTyping}
           style={styles.switch}

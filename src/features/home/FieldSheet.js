@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import {View} from 'react-native';
 import BottomSheet from '../../components/BottomSheet.js';
 import Icon from '../../components/Icon.js';
@@ -39,7 +38,7 @@ const FieldSheet = ({onClose}) => {
             background={id === currentFieldId ? 'surfaceVariant' : 'surface'}
             leading={<IconTile {...FIELD_APPEARANCES[id]} size={44} />}
             trailing={
-              id === currentFieldId && <Icon icon={Check} color="link" />
+              id === currentFieldId && <Icon icon="check" color="link" />
             }
             onPress={() => {
               setCurrentField(id);

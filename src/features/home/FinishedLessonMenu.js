@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import BottomSheet from '../../components/BottomSheet.js';
 import IconTile from '../../components/IconTile.js';
 import ListItem from '../../components/ListItem.js';
@@ -24,7 +23,7 @@ const FinishedLessonMenu = ({lesson, onClose}) => {
         title="Review"
         subtitle="See the steps and your answers"
         background="surfaceVariant"
-        leading={<IconTile icon={BookOpen} />}
+        leading={<IconTile icon="book-open" />}
         onPress={() => openRoute(ROUTES.lesson, {lessonId: lesson.id})}
       />
       <ListItem

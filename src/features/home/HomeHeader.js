@@ -1,8 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Flame from 'lucide-react-native/icons/flame';
-import Search from 'lucide-react-native/icons/search';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import IconButton from '../../components/IconButton.js';
@@ -39,11 +36,11 @@ const HomeHeader = ({fieldId, onFieldPress}) => {
           numberOfLines={2}>
           {name}
         </AppText>
-        <Icon icon={ChevronDown} size={20} />
+        <Icon icon="chevron-down" size={20} />
       </Touchable>
       <Row gap="sm">
         <IconButton
-          icon={Search}
+          icon="search"
           label="Search lessons"
           onPress={() => navigation.navigate(ROUTES.lessonSearch)}
         />
@@ -51,11 +48,10 @@ const HomeHeader = ({fieldId, onFieldPress}) => {
           label={`${streak} day streak`}
           onPress={() => navigation.navigate(ROUTES.progress)}
           style={styles.pill}>
-          <Icon
-            icon={Flame}
-            fill={streak > 0 ? 'accent' : 'transparent'}
-            size={20}
-          />
+          <View>
+            {streak > 0 && <View style={styles.flameFill} />}
+            <Icon icon="flame" size={20} />
+          </View>
           <AppText variant="subheading">{streak}</AppText>
         </Touchable>
       </Row>
@@ -73,6 +69,15 @@ const useStyles = createStylesHook(colors =>
       paddingHorizontal: spacing.md,
       borderRadius: radii.round,
       backgroundColor: colors.surface,
+    },
+    flameFill: {
+      position: 'absolute',
+      left: 4,
+      bottom: 2,
+      width: 12,
+      height: 12,
+      borderRadius: radii.round,
+      backgroundColor: colors.accent,
     },
     fieldPill: {
       flexShrink: 1,

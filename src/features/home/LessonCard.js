@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import Lock from 'lucide-react-native/icons/lock';
-import Play from 'lucide-react-native/icons/play';
 import {memo} from 'react';
 import AppText from '../../components/AppText.js';
 import IconTile from '../../components/IconTile.js';
@@ -21,7 +18,7 @@ function getCardContent(lesson, record, isLocked) {
     return {
       subtitle: wordList,
       stateName: 'Locked',
-      tile: {icon: Lock, color: 'surfaceMuted', iconColor: 'textSecondary'},
+      tile: {icon: 'lock', color: 'surfaceMuted', iconColor: 'textSecondary'},
       tag: {label: 'Pro', color: 'textBody'},
     };
   }
@@ -34,7 +31,7 @@ function getCardContent(lesson, record, isLocked) {
     };
     return {
       subtitle: `Finished · ${formatPercent(getLessonAccuracy(lesson, record))}`,
-      tile: {icon: Check, color: 'mint'},
+      tile: {icon: 'check', color: 'mint'},
       tag: record.progress.bonusState === 'pending' ? bonusTag : undefined,
     };
   }
@@ -42,7 +39,7 @@ function getCardContent(lesson, record, isLocked) {
     const answerCount = getLessonAnswers(lesson, record).length;
     return {
       subtitle: `In progress · ${answerCount} of ${lesson.stepIds.length} steps`,
-      tile: {icon: Play},
+      tile: {icon: 'play'},
     };
   }
   return {

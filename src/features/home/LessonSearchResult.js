@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import {memo} from 'react';
 import Icon from '../../components/Icon.js';
 import IconTile from '../../components/IconTile.js';
@@ -18,7 +17,7 @@ const LessonSearchResult = ({lesson, isLocked, onPress}) => {
       leading={<IconTile {...FIELD_APPEARANCES[fieldId]} />}
       trailing={
         isLocked ? (
-          <Icon icon={Lock} color="textSecondary" size={20} />
+          <Icon icon="lock" color="textSecondary" size={20} />
         ) : undefined
       }
       onPress={() => onPress(lesson)}

@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -83,7 +82,7 @@ const LessonSearchScreen = () => {
 
   const noMatch = (
     <EmptyState
-      icon={SearchX}
+      icon="search-x"
       color="cyan"
       title="No lessons found"
       message="Try one word, like “invoice” or “meeting”."

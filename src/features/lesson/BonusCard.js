@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import Icon from '../../components/Icon.js';
 import IconTile from '../../components/IconTile.js';
 import ListItem from '../../components/ListItem.js';
@@ -30,7 +29,7 @@ const BonusCard = ({lesson, isDone}) => {
       leading={<IconTile icon={COACH_MODE_ICONS[mode]} color="accent" />}
       trailing={
         isUpsell ? (
-          <Icon icon={Lock} color="textSecondary" size={20} />
+          <Icon icon="lock" color="textSecondary" size={20} />
         ) : undefined
       }
       onPress={() => navigation.navigate(ROUTES.caseBrief, {caseId})}

@@ -1,8 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import IconButton from '../../components/IconButton.js';
 import Row from '../../components/Row.js';
@@ -23,13 +19,13 @@ const StepHeader = ({step, onShowStep, onRepeat}) => {
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton
-        icon={X}
+        icon="x"
         label="Close lesson"
         background="transparent"
         onPress={() => navigation.goBack()}
       />
       <IconButton
-        icon={ArrowLeft}
+        icon="arrow-left"
         label="Previous step"
         isDisabled={stepIndex === 0}
         onPress={() => onShowStep(stepIndex - 1)}
@@ -51,13 +47,13 @@ const StepHeader = ({step, onShowStep, onRepeat}) => {
         ))}
       </View>
       <IconButton
-        icon={ArrowRight}
+        icon="arrow-right"
         label="Next step"
         isDisabled={stepIndex >= furthestStepIndex}
         onPress={() => onShowStep(stepIndex + 1)}
       />
       <IconButton
-        icon={RotateCcw}
+        icon="rotate-ccw"
         label="Repeat this step"
         onPress={onRepeat}
       />

@@ -1,8 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Clock from 'lucide-react-native/icons/clock';
-import Flag from 'lucide-react-native/icons/flag';
-import Target from 'lucide-react-native/icons/target';
-import Trophy from 'lucide-react-native/icons/trophy';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Appear from '../../components/Appear.js';
@@ -78,7 +73,7 @@ const SummaryScreen = ({navigation, route}) => {
       }>
       <Appear from="center">
         <Illustration
-          icon={isFinished ? Trophy : Flag}
+          icon={isFinished ? 'trophy' : 'flag'}
           color={isFinished ? 'accent' : 'cyan'}
         />
         {isFinished && <Confetti />}
@@ -95,19 +90,19 @@ const SummaryScreen = ({navigation, route}) => {
       </View>
       <Row gap="sm">
         <StatTile
-          icon={Target}
+          icon="target"
           color="mint"
           value={formatPercent(getLessonAccuracy(lesson, record))}
           label="accuracy"
         />
         <StatTile
-          icon={BookOpen}
+          icon="book-open"
           color="cyan"
           value={unlockedWords.length}
           label="new words"
         />
         <StatTile
-          icon={Clock}
+          icon="clock"
           color="accent"
           value={minutes}
           label={minutes === 1 ? 'minute' : 'minutes'}

@@ -1,10 +1,3 @@
-import Headphones from 'lucide-react-native/icons/headphones';
-import Mail from 'lucide-react-native/icons/mail';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Mic from 'lucide-react-native/icons/mic';
-import Newspaper from 'lucide-react-native/icons/newspaper';
-import PenLine from 'lucide-react-native/icons/pen-line';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import ContextReadStep from './steps/ContextReadStep.js';
 import ConversationQuestionStep from './steps/ConversationQuestionStep.js';
 import DialogueQuizStep from './steps/DialogueQuizStep.js';
@@ -14,19 +7,19 @@ import WordIntroStep from './steps/WordIntroStep.js';
 import WriteEmailStep from './steps/WriteEmailStep.js';
 
 export const STEP_TYPES = {
-  wordIntro: {component: WordIntroStep, name: 'New word', icon: Sparkles},
-  speak: {component: SpeakStep, name: 'Speaking', icon: Mic},
-  fadingCopy: {component: FadingCopyStep, name: 'Copying', icon: PenLine},
+  wordIntro: {component: WordIntroStep, name: 'New word', icon: 'sparkles'},
+  speak: {component: SpeakStep, name: 'Speaking', icon: 'mic'},
+  fadingCopy: {component: FadingCopyStep, name: 'Copying', icon: 'pen-line'},
   conversationQuestion: {
     component: ConversationQuestionStep,
     name: 'Conversation',
-    icon: MessageCircle,
+    icon: 'message-circle',
   },
-  contextRead: {component: ContextReadStep, name: 'Reading', icon: Newspaper},
+  contextRead: {component: ContextReadStep, name: 'Reading', icon: 'newspaper'},
   dialogueQuiz: {
     component: DialogueQuizStep,
     name: 'Listening',
-    icon: Headphones,
+    icon: 'headphones',
   },
-  writeEmail: {component: WriteEmailStep, name: 'Writing', icon: Mail},
+  writeEmail: {component: WriteEmailStep, name: 'Writing', icon: 'mail'},
 };

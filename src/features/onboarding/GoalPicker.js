@@ -1,7 +1,3 @@
-import Coffee from 'lucide-react-native/icons/coffee';
-import Flame from 'lucide-react-native/icons/flame';
-import Target from 'lucide-react-native/icons/target';
-import Zap from 'lucide-react-native/icons/zap';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import ChoiceCard from '../../components/ChoiceCard.js';
@@ -11,9 +7,9 @@ import {DAILY_GOAL_MINUTES} from '../../domain/minutes.js';
 import {spacing} from '../../theme/index.js';
 
 const GOAL_DETAILS = {
-  5: {icon: Coffee, color: 'cyan', description: 'A coffee break'},
-  10: {icon: Target, color: 'mint', description: 'A steady habit'},
-  20: {icon: Zap, color: 'coral', description: 'Fast progress'},
+  5: {icon: 'coffee', color: 'cyan', description: 'A coffee break'},
+  10: {icon: 'target', color: 'mint', description: 'A steady habit'},
+  20: {icon: 'zap', color: 'coral', description: 'Fast progress'},
 };
 
 const GoalPicker = ({dailyGoalMin, onChange}) => (
@@ -44,7 +40,7 @@ const GoalPicker = ({dailyGoalMin, onChange}) => (
         );
       })}
     </View>
-    <Illustration icon={Flame} />
+    <Illustration icon="flame" />
   </>
 );
 

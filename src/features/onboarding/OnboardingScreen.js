@@ -1,4 +1,3 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {useEffect, useState} from 'react';
 import {BackHandler, Platform, StyleSheet} from 'react-native';
 import Appear from '../../components/Appear.js';
@@ -38,7 +37,7 @@ const OnboardingScreen = () => {
     <Row gap="sm" style={styles.header}>
       {isGoalPage ? (
         <IconButton
-          icon={ArrowLeft}
+          icon="arrow-left"
           label="Back"
           onPress={() => setIsGoalPage(false)}
         />

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
@@ -10,7 +9,7 @@ const BenefitList = ({plan}) => (
   <View style={styles.list}>
     {getBenefits(plan).map(benefit => (
       <Row key={benefit} gap="sm">
-        <Icon icon={Check} color="success" size={20} />
+        <Icon icon="check" color="success" size={20} />
         <AppText>{benefit}</AppText>
       </Row>
     ))}

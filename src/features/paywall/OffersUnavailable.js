@@ -1,18 +1,16 @@
-import Store from 'lucide-react-native/icons/store';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import EmptyState from '../../components/EmptyState.js';
 import {useAnnouncement} from '../../components/useAnnouncement.js';
 
 const OffersUnavailable = ({isOffline, onRetry}) => {
   const stateProps = isOffline
     ? {
-        icon: WifiOff,
+        icon: 'wifi-off',
         title: 'You’re offline',
         message:
           'Connect to the internet to see the plans. If you already have one, we’ll unlock it then.',
       }
     : {
-        icon: Store,
+        icon: 'store',
         color: 'coral',
         title: 'The plans didn’t load',
         message:

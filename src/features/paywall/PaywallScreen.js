@@ -1,4 +1,3 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useEffect, useRef, useState} from 'react';
 import {PRODUCTS} from '../../../protocol/products.js';
 import AppText from '../../components/AppText.js';
@@ -119,7 +118,7 @@ const PaywallScreen = ({route}) => {
       footer={footer}
       scrollRef={scrollRef}
       isCentered={isTablet}>
-      {isTablet && <Illustration icon={Sparkles} />}
+      {isTablet && <Illustration icon="sparkles" />}
       {notice ? (
         <Notice {...notice} />
       ) : (

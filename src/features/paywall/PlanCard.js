@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import ChoiceCard from '../../components/ChoiceCard.js';
@@ -53,7 +52,7 @@ const PlanCard = ({offer, isCurrent, ...choiceProps}) => {
       <BenefitList plan={offer} />
       {lacksCoach && (
         <Row gap="sm">
-          <Icon icon={X} color="textSecondary" size={20} />
+          <Icon icon="x" color="textSecondary" size={20} />
           <AppText color="textSecondary">{NO_COACH_TEXT}</AppText>
         </Row>
       )}

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useEffect} from 'react';
 import {View} from 'react-native';
 import Appear from '../../components/Appear.js';
@@ -42,7 +41,7 @@ const PurchaseSuccess = ({plan, destination}) => {
       }>
       <View>
         <Appear from="center">
-          <Illustration icon={Sparkles} />
+          <Illustration icon="sparkles" />
         </Appear>
         <Confetti />
       </View>

@@ -1,36 +1,32 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {TIER_NAMES} from './planText.js';
 
 /** The props of a Notice, for each outcome of a store request. */
 export const BILLING_NOTICES = {
   offline: {
-    icon: WifiOff,
+    icon: 'wifi-off',
     title: 'You’re offline',
     message: 'Connect to the internet and try again.',
   },
   storeFailure: {
     tone: 'error',
-    icon: TriangleAlert,
+    icon: 'triangle-alert',
     title: 'We can’t reach the store',
     message: 'Your plan has not changed. Please try again.',
   },
   purchaseFailure: {
     tone: 'error',
-    icon: TriangleAlert,
+    icon: 'triangle-alert',
     title: 'We couldn’t finish your purchase',
     message: 'Please try again. If you already paid, tap Restore.',
   },
   pending: {
-    icon: Clock,
+    icon: 'clock',
     title: 'Your payment is waiting for approval',
     message: 'Your plan starts when the store confirms it.',
   },
   changeScheduled: {
     tone: 'success',
-    icon: CircleCheck,
+    icon: 'circle-check',
     title: 'Your plan will change',
     message: 'You keep your current plan until the next renewal.',
   },
@@ -43,7 +39,7 @@ export const BILLING_NOTICES = {
 export function getActivePlanNotice(tier) {
   return {
     tone: 'success',
-    icon: CircleCheck,
+    icon: 'circle-check',
     title: `Your ${TIER_NAMES[tier]} plan is active`,
   };
 }

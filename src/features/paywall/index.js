@@ -1,4 +1,4 @@
 export {default as PaywallScreen} from './PaywallScreen.js';
 export {PERIOD_NAMES, TIER_NAMES} from './planText.js';
 export {useBillingActions} from './useBillingActions.js';
-export {useEntitlementSync} from './useEntitlementSync.js';
+export {default as EntitlementSync} from './EntitlementSync.js';

@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/Icon.js';
 import IconTile from '../../components/IconTile.js';
@@ -17,7 +16,7 @@ const AchievementBadge = ({achievement: {icon, color, unlockedAt}, size}) => {
         size={size}
       />
       <View style={styles.lock}>
-        <Icon icon={Lock} color="textSecondary" size={size * 0.2} />
+        <Icon icon="lock" color="textSecondary" size={size * 0.2} />
       </View>
     </View>
   );

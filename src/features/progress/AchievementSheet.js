@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import BottomSheet from '../../components/BottomSheet.js';
@@ -24,7 +23,7 @@ const AchievementSheet = ({achievement, onClose}) => {
         </AppText>
         {unlockedAt ? (
           <Tag
-            icon={Check}
+            icon="check"
             label={`Unlocked on ${dayjs(unlockedAt).format('MMMM D, YYYY')}`}
             background="successContainer"
             color="success"

@@ -1,4 +1,3 @@
-import Target from 'lucide-react-native/icons/target';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -18,7 +17,7 @@ import {ACHIEVEMENT_DETAILS} from './achievementDetails.js';
 
 function getAppearance({achievementId}) {
   if (!achievementId) {
-    return {icon: Target, color: 'accent', message: 'Daily goal met!'};
+    return {icon: 'target', color: 'accent', message: 'Daily goal met!'};
   }
   const {icon, color, title} = ACHIEVEMENT_DETAILS[achievementId];
   return {icon, color, message: `New achievement: ${title}`};

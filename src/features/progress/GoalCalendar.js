@@ -1,7 +1,4 @@
 import dayjs from 'dayjs';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Trophy from 'lucide-react-native/icons/trophy';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -44,13 +41,13 @@ const GoalCalendar = () => {
           {title}
         </AppText>
         <IconButton
-          icon={ChevronLeft}
+          icon="chevron-left"
           label="Previous month"
           isDisabled={Object.keys(activityByMonth).every(key => key >= month)}
           onPress={() => setSelectedMonth(addMonths(month, -1))}
         />
         <IconButton
-          icon={ChevronRight}
+          icon="chevron-right"
           label="Next month"
           isDisabled={month >= currentMonth}
           onPress={() => setSelectedMonth(addMonths(month, 1))}
@@ -83,7 +80,7 @@ const GoalCalendar = () => {
       {longestStreak > 0 ? (
         <Row gap="sm" isSpread isWrapped>
           <Tag
-            icon={Trophy}
+            icon="trophy"
             label={`Longest streak: ${formatCount(longestStreak, 'day')}`}
           />
           <AppText variant="caption">

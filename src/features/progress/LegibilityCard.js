@@ -1,6 +1,4 @@
 import dayjs from 'dayjs';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-import SpellCheck from 'lucide-react-native/icons/spell-check';
 import {useMemo} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -20,13 +18,13 @@ const HORIZONTAL_PADDING = 2 * (SCREEN_MARGIN + spacing.xl);
 
 const DETAILS_BY_METHOD = {
   pencil: {
-    icon: PencilLine,
+    icon: 'pencil-line',
     title: 'Handwriting',
     subtitle: 'How easy it is to read, by week',
     emptyMessage: 'Write a word by hand in a lesson to start this chart.',
   },
   typed: {
-    icon: SpellCheck,
+    icon: 'spell-check',
     title: 'Spelling accuracy',
     subtitle: 'The words you type, by week',
     emptyMessage: 'Write a word in a lesson to start this chart.',

@@ -1,6 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Check from 'lucide-react-native/icons/check';
-import Flame from 'lucide-react-native/icons/flame';
 import AppText from '../../components/AppText.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
@@ -34,19 +31,19 @@ const ProgressScreen = () => {
       }>
       <Row gap="sm">
         <StatTile
-          icon={Flame}
+          icon="flame"
           color="accent"
           value={streak}
           label="day streak"
         />
         <StatTile
-          icon={BookOpen}
+          icon="book-open"
           color="cyan"
           value={wordCount}
           label={wordCount === 1 ? 'word' : 'words'}
         />
         <StatTile
-          icon={Check}
+          icon="check"
           color="mint"
           value={lessonCount}
           label={lessonCount === 1 ? 'lesson' : 'lessons'}

@@ -1,4 +1,3 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
 import Footer from '../../components/Footer.js';
@@ -27,7 +26,7 @@ const RecoveryScreen = ({cause, onRetry}) => (
         <Button label="Try again" onPress={onRetry} />
       </Footer>
     }>
-    <EmptyState icon={LifeBuoy} color="coral" {...TEXTS_BY_CAUSE[cause]} />
+    <EmptyState icon="life-buoy" color="coral" {...TEXTS_BY_CAUSE[cause]} />
   </Screen>
 );
 

@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,7 +13,7 @@ const StorageAlert = noticeProps => {
     <Appear role="alert" style={[styles.alert, {top: top + spacing.sm}]}>
       <Notice
         tone="error"
-        icon={TriangleAlert}
+        icon="triangle-alert"
         actionLabel="OK"
         onAction={() => setIsDismissed(true)}
         {...noticeProps}

@@ -1,6 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ShieldOff from 'lucide-react-native/icons/shield-off';
-import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import Notice from '../../components/Notice.js';
 import {useAppStore} from '../../store/StoreContext.js';
@@ -24,7 +21,7 @@ const DataSection = () => {
   const notice = isConsentWithdrawn && !providerName && (
     <Notice
       tone="success"
-      icon={CircleCheck}
+      icon="circle-check"
       title="Sharing is off"
       message="We’ll ask you again before your next coach chat or call."
     />
@@ -35,7 +32,7 @@ const DataSection = () => {
       <SettingsSection title="Your data" notice={notice}>
         {providerName && (
           <SettingsRow
-            icon={ShieldOff}
+            icon="shield-off"
             color="orange"
             title="Stop sharing with the AI coach"
             subtitle={`Your chats and calls go to ${providerName}`}
@@ -43,7 +40,7 @@ const DataSection = () => {
           />
         )}
         <SettingsRow
-          icon={Trash}
+          icon="trash"
           color="coral"
           title="Reset progress"
           onPress={() => setIsResetOpen(true)}

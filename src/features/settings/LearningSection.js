@@ -1,5 +1,3 @@
-import PenLine from 'lucide-react-native/icons/pen-line';
-import Target from 'lucide-react-native/icons/target';
 import {StyleSheet, Switch, View} from 'react-native';
 import SegmentedControl from '../../components/SegmentedControl.js';
 import {DAILY_GOAL_MINUTES} from '../../domain/minutes.js';
@@ -27,7 +25,7 @@ const LearningSection = () => {
   return (
     <SettingsSection title="Learning">
       <SettingsRow
-        icon={Target}
+        icon="target"
         color="mint"
         title="Daily goal"
         subtitle="Meet it each day to build a streak"
@@ -43,7 +41,7 @@ const LearningSection = () => {
       </View>
       {isHandwritingSupported && (
         <SettingsRow
-          icon={PenLine}
+          icon="pen-line"
           color="violet"
           title="Handwriting"
           subtitle="Write new words with a stylus"

@@ -1,7 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Crown from 'lucide-react-native/icons/crown';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
@@ -17,9 +14,9 @@ import {createStylesHook, spacing} from '../../theme/index.js';
 import {getPlanSummary} from './planSummary.js';
 
 const TIER_DETAILS = {
-  free: {icon: BookOpen, actionLabel: 'See plans', requiredTier: 'pro'},
-  pro: {icon: Crown, actionLabel: 'Add the AI coach', requiredTier: 'proAI'},
-  proAI: {icon: Sparkles, actionLabel: 'Change plan', requiredTier: 'pro'},
+  free: {icon: 'book-open', actionLabel: 'See plans', requiredTier: 'pro'},
+  pro: {icon: 'crown', actionLabel: 'Add the AI coach', requiredTier: 'proAI'},
+  proAI: {icon: 'sparkles', actionLabel: 'Change plan', requiredTier: 'pro'},
 };
 
 const PlanSummaryCard = () => {

@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useRef, useState} from 'react';
 import AppText from '../../components/AppText.js';
 import BottomSheet from '../../components/BottomSheet.js';
@@ -35,7 +34,7 @@ const ResetSheet = ({onClose}) => {
       {hasFailed && (
         <Notice
           tone="error"
-          icon={TriangleAlert}
+          icon="triangle-alert"
           title="We couldn’t reset your progress"
           message="Nothing was deleted. Free some space on your device and try again."
         />

@@ -1,8 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
 import Constants from 'expo-constants';
-import FileText from 'lucide-react-native/icons/file-text';
-import Heart from 'lucide-react-native/icons/heart';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -36,18 +33,18 @@ const SettingsScreen = ({navigation}) => {
         <DataSection />
         <SettingsSection title="About">
           <SettingsRow
-            icon={FileText}
+            icon="file-text"
             title="Terms"
             onPress={() => openDocument('terms')}
           />
           <SettingsRow
-            icon={ShieldCheck}
+            icon="shield-check"
             color="mint"
             title="Privacy"
             onPress={() => openDocument('privacy')}
           />
           <SettingsRow
-            icon={Heart}
+            icon="heart"
             color="violet"
             title="Credits"
             onPress={() => navigation.navigate(ROUTES.credits)}

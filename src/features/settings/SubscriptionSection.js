@@ -1,5 +1,3 @@
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {ActivityIndicator} from 'react-native';
 import Notice from '../../components/Notice.js';
 import {useColors} from '../../theme/index.js';
@@ -24,13 +22,13 @@ const SubscriptionSection = () => {
       title="Subscription"
       notice={notice && <Notice {...notice} />}>
       <SettingsRow
-        icon={CreditCard}
+        icon="credit-card"
         title="Manage subscription"
         onPress={manageSubscription}
         {...getBusyProps('manage')}
       />
       <SettingsRow
-        icon={RefreshCw}
+        icon="refresh-cw"
         color="cyan"
         title="Restore purchases"
         onPress={restorePurchases}

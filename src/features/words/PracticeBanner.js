@@ -1,7 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Layers from 'lucide-react-native/icons/layers';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -29,7 +26,7 @@ const PracticeBanner = ({records}) => {
       <ListItem
         title="Practice is done for today"
         subtitle={`Your next words are ready ${formatDueDate(getNextDueDate(records), todayDate)}.`}
-        leading={<IconTile icon={Check} color="mint" size={44} />}
+        leading={<IconTile icon="check" color="mint" size={44} />}
       />
     );
   }
@@ -41,7 +38,7 @@ const PracticeBanner = ({records}) => {
       label={`${title}, ${subtitle}`}
       onPress={() => navigation.navigate(ROUTES.practice)}
       style={styles.banner}>
-      <Icon icon={Layers} color="onPrimary" size={26} />
+      <Icon icon="layers" color="onPrimary" size={26} />
       <View style={styles.texts}>
         <AppText variant="bodyBold" color="onPrimary">
           {title}
@@ -50,7 +47,7 @@ const PracticeBanner = ({records}) => {
           {subtitle}
         </AppText>
       </View>
-      <Icon icon={ChevronRight} color="onPrimary" />
+      <Icon icon="chevron-right" color="onPrimary" />
     </Touchable>
   );
 };

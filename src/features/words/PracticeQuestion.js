@@ -1,4 +1,3 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import {useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, View, useWindowDimensions} from 'react-native';
 import Appear from '../../components/Appear.js';
@@ -8,7 +7,7 @@ import Card from '../../components/Card.js';
 import FeedbackSheet from '../../components/FeedbackSheet.js';
 import Footer from '../../components/Footer.js';
 import Row from '../../components/Row.js';
-import ScreenBody from '../../components/ScreenBody.js';
+import FormBody from '../../components/FormBody.js';
 import TextField from '../../components/TextField.js';
 import {useAnnouncement} from '../../components/useAnnouncement.js';
 import {useStopOnLeave} from '../../components/useStopOnLeave.js';
@@ -95,7 +94,7 @@ const PracticeQuestion = ({
   );
 
   return (
-    <ScreenBody footer={footer}>
+    <FormBody footer={footer}>
       <Appear from="right" style={styles.content}>
         <View>
           <AppText variant="caption">{caption}</AppText>
@@ -121,7 +120,7 @@ const PracticeQuestion = ({
               <Button
                 variant="link"
                 label="Hint"
-                icon={Lightbulb}
+                icon="lightbulb"
                 isDisabled={hintReason !== null}
                 onPress={() => setHintReason('requested')}
               />
@@ -141,7 +140,7 @@ const PracticeQuestion = ({
           />
         )}
       </Appear>
-    </ScreenBody>
+    </FormBody>
   );
 };
 

@@ -1,7 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Layers from 'lucide-react-native/icons/layers';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Appear from '../../components/Appear.js';
@@ -47,7 +44,7 @@ const PracticeSummary = ({results, onPracticeMore}) => {
         subtitle={`${isCorrect ? 'Remembered' : 'Still learning'} · again ${formatDueDate(card.dueDate, todayDate)}`}
         leading={
           <IconTile
-            icon={isCorrect ? Check : RotateCcw}
+            icon={isCorrect ? 'check' : 'rotate-ccw'}
             color={isCorrect ? 'mint' : 'accent'}
             size={36}
           />
@@ -72,7 +69,7 @@ const PracticeSummary = ({results, onPracticeMore}) => {
   return (
     <ScreenBody footer={footer}>
       <Appear from="center">
-        <Illustration icon={Layers} />
+        <Illustration icon="layers" />
         <Confetti />
       </Appear>
       <View style={styles.group}>

@@ -1,4 +1,3 @@
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -45,7 +44,7 @@ const WordRow = ({summary, isExpanded, isSynonymShown, onPress}) => {
           </View>
           {!isExpanded && (
             <View style={styles.speaker}>
-              <Icon icon={Volume2} color="textBody" />
+              <Icon icon="volume-2" color="textBody" />
             </View>
           )}
         </Touchable>

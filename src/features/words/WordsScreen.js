@@ -1,5 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useDeferredValue, useMemo, useState} from 'react';
 import AppText from '../../components/AppText.js';
 import EmptyState from '../../components/EmptyState.js';
@@ -60,7 +58,7 @@ const WordsScreen = ({navigation}) => {
 
   const emptyState = hasWords ? (
     <EmptyState
-      icon={SearchX}
+      icon="search-x"
       color="cyan"
       title="No words found"
       message="Check the spelling, or search for a word with the same meaning."
@@ -69,7 +67,7 @@ const WordsScreen = ({navigation}) => {
     />
   ) : (
     <EmptyState
-      icon={BookOpen}
+      icon="book-open"
       title="Your words will be here"
       message="Every lesson gives you five words to hear again and practice."
       actionLabel="Start a lesson"

@@ -1,8 +1,8 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 import {dateTimeSchema} from './commonSchemas.js';
 
 /** Achievement records by id. */
-export const achievementsSchema = z.record(
-  z.string(),
-  z.object({id: z.string(), unlockedAt: dateTimeSchema.nullable()}),
+export const achievementsSchema = v.record(
+  v.string(),
+  v.object({id: v.string(), unlockedAt: v.nullable(dateTimeSchema)}),
 );

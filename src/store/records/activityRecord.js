@@ -1,11 +1,12 @@
-import {z} from 'zod';
+import * as v from 'valibot';
+import {amountSchema, dateSchema} from './commonSchemas.js';
 
 /** One month of DailyActivity records by date. */
-export const activityMonthSchema = z.record(
-  z.string(),
-  z.object({
-    date: z.iso.date(),
-    minutes: z.number().nonnegative(),
-    goalMet: z.boolean(),
+export const activityMonthSchema = v.record(
+  v.string(),
+  v.object({
+    date: dateSchema,
+    minutes: amountSchema,
+    goalMet: v.boolean(),
   }),
 );

@@ -1,28 +1,28 @@
-import {z} from 'zod';
-import {countSchema, dateTimeSchema} from './commonSchemas.js';
+import * as v from 'valibot';
+import {amountSchema, countSchema, dateTimeSchema} from './commonSchemas.js';
 
-export const coachSessionSchema = z.object({
-  id: z.string(),
-  caseId: z.string(),
-  state: z.enum(['briefed', 'active', 'finished', 'failed']),
-  turns: z.array(
-    z.object({
-      role: z.enum(['user', 'ai']),
-      text: z.string(),
+export const coachSessionSchema = v.object({
+  id: v.string(),
+  caseId: v.string(),
+  state: v.picklist(['briefed', 'active', 'finished', 'failed']),
+  turns: v.array(
+    v.object({
+      role: v.picklist(['user', 'ai']),
+      text: v.string(),
       at: dateTimeSchema,
     }),
   ),
-  draftText: z.string().default(''),
-  retryCount: countSchema.default(0),
+  draftText: v.optional(v.string(), ''),
+  retryCount: v.optional(countSchema, 0),
   // The learner left the chat and can continue it without a retry.
-  isPaused: z.boolean().default(false),
+  isPaused: v.optional(v.boolean(), false),
   // Set when the conversation ends, which is before the score arrives.
-  endReason: z.string().nullable().default(null),
-  score: z.int().min(0).max(100).nullable(),
-  corrections: z.array(
-    z.object({original: z.string(), corrected: z.string(), note: z.string()}),
+  endReason: v.optional(v.nullable(v.string()), null),
+  score: v.nullable(v.pipe(countSchema, v.maxValue(100))),
+  corrections: v.array(
+    v.object({original: v.string(), corrected: v.string(), note: v.string()}),
   ),
-  goalReached: z.boolean().default(false),
-  secondsUsed: z.number().nonnegative(),
-  finishedAt: dateTimeSchema.nullable(),
+  goalReached: v.optional(v.boolean(), false),
+  secondsUsed: amountSchema,
+  finishedAt: v.nullable(dateTimeSchema),
 });

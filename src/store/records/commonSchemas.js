@@ -1,5 +1,7 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 
-export const dateTimeSchema = z.iso.datetime({offset: true});
-export const countSchema = z.int().nonnegative();
-export const ratioSchema = z.number().min(0).max(1);
+export const dateSchema = v.pipe(v.string(), v.isoDate());
+export const dateTimeSchema = v.pipe(v.string(), v.isoTimestamp());
+export const amountSchema = v.pipe(v.number(), v.minValue(0));
+export const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+export const ratioSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));

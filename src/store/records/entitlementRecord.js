@@ -1,23 +1,24 @@
-import {z} from 'zod';
-import {countSchema, dateTimeSchema} from './commonSchemas.js';
+import * as v from 'valibot';
+import {amountSchema, countSchema, dateTimeSchema} from './commonSchemas.js';
 
 /** What the coach server reports. The optional keys are absent until it has. */
-export const coachUsageSchema = z.object({
+export const coachUsageSchema = v.object({
   minutesAllowance: countSchema,
-  minutesUsed: z.number().nonnegative(),
+  minutesUsed: amountSchema,
   cycleStart: dateTimeSchema,
-  chatsAllowance: countSchema.optional(),
-  chatsUsed: countSchema.optional(),
-  nextCycleStart: dateTimeSchema.optional(),
-  providerName: z.string().optional(),
+  chatsAllowance: v.optional(countSchema),
+  chatsUsed: v.optional(countSchema),
+  nextCycleStart: v.optional(dateTimeSchema),
+  providerName: v.optional(v.string()),
 });
 
-export const entitlementSchema = coachUsageSchema.extend({
-  tier: z.enum(['free', 'pro', 'proAI']),
-  period: z.enum(['week', 'month', 'year']).nullable(),
+export const entitlementSchema = v.object({
+  ...coachUsageSchema.entries,
+  tier: v.picklist(['free', 'pro', 'proAI']),
+  period: v.nullable(v.picklist(['week', 'month', 'year'])),
   // Null on Android, where a purchase carries no expiry.
-  expiresAt: dateTimeSchema.nullable(),
-  inTrial: z.boolean(),
-  willRenew: z.boolean().nullish(),
+  expiresAt: v.nullable(dateTimeSchema),
+  inTrial: v.boolean(),
+  willRenew: v.nullish(v.boolean()),
   checkedAt: dateTimeSchema,
 });

@@ -1,32 +1,32 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 import {countSchema, dateTimeSchema} from './commonSchemas.js';
 
 /** A range of the transcript; a wrong verb also has suggestion and note. */
-const markedVerbSchema = z.object({
+const markedVerbSchema = v.object({
   startOffset: countSchema,
   endOffset: countSchema,
-  correct: z.boolean(),
-  suggestion: z.string().optional(),
-  note: z.string().optional(),
+  correct: v.boolean(),
+  suggestion: v.optional(v.string()),
+  note: v.optional(v.string()),
 });
 
-export const fluencySessionSchema = z.object({
-  id: z.string(),
-  tense: z.enum([
+export const fluencySessionSchema = v.object({
+  id: v.string(),
+  tense: v.picklist([
     'presentSimple',
     'pastSimple',
     'presentPerfect',
     'futureWill',
     'conditional',
   ]),
-  prompt: z.string(),
-  transcript: z.string(),
-  verbs: z.array(markedVerbSchema),
+  prompt: v.string(),
+  transcript: v.string(),
+  verbs: v.array(markedVerbSchema),
   verbsTotal: countSchema,
   verbsCorrect: countSchema,
-  isInterrupted: z.boolean(),
+  isInterrupted: v.boolean(),
   at: dateTimeSchema,
 });
 
 /** One month of FluencySession records, oldest first. */
-export const fluencyMonthSchema = z.array(fluencySessionSchema);
+export const fluencyMonthSchema = v.array(fluencySessionSchema);

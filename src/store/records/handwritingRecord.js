@@ -1,13 +1,13 @@
-import {z} from 'zod';
+import * as v from 'valibot';
 import {dateTimeSchema, ratioSchema} from './commonSchemas.js';
 
 /** One date or month of HandwritingSample records, oldest first. */
-export const handwritingPeriodSchema = z.array(
-  z.object({
-    id: z.string(),
-    wordId: z.string(),
+export const handwritingPeriodSchema = v.array(
+  v.object({
+    id: v.string(),
+    wordId: v.string(),
     legibility: ratioSchema,
-    method: z.enum(['pencil', 'typed']),
+    method: v.picklist(['pencil', 'typed']),
     at: dateTimeSchema,
   }),
 );

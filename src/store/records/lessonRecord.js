@@ -1,36 +1,41 @@
-import {z} from 'zod';
-import {countSchema, dateTimeSchema, ratioSchema} from './commonSchemas.js';
+import * as v from 'valibot';
+import {
+  amountSchema,
+  countSchema,
+  dateTimeSchema,
+  ratioSchema,
+} from './commonSchemas.js';
 
-const responseSchema = z.record(z.string(), z.unknown());
+const responseSchema = v.record(v.string(), v.unknown());
 
-const lessonProgressSchema = z.object({
-  lessonId: z.string(),
-  state: z.enum(['notStarted', 'inProgress', 'finished']),
+const lessonProgressSchema = v.object({
+  lessonId: v.string(),
+  state: v.picklist(['notStarted', 'inProgress', 'finished']),
   furthestStepIndex: countSchema,
   currentStepIndex: countSchema,
-  bonusState: z.enum(['none', 'pending', 'done']),
+  bonusState: v.picklist(['none', 'pending', 'done']),
   updatedAt: dateTimeSchema,
 });
 
-const stepAnswerSchema = z.object({
-  id: z.string(),
-  lessonId: z.string(),
-  stepId: z.string(),
+const stepAnswerSchema = v.object({
+  id: v.string(),
+  lessonId: v.string(),
+  stepId: v.string(),
   response: responseSchema,
-  correct: z.boolean(),
+  correct: v.boolean(),
   score: ratioSchema,
   attempts: countSchema,
   completedAt: dateTimeSchema,
 });
 
-export const lessonSchema = z.object({
+export const lessonSchema = v.object({
   progress: lessonProgressSchema,
-  answers: z.record(z.string(), stepAnswerSchema),
-  minutes: z.number().nonnegative(),
+  answers: v.record(v.string(), stepAnswerSchema),
+  minutes: amountSchema,
 });
 
 /** The unfinished input to one step. */
-export const draftSchema = z.object({
+export const draftSchema = v.object({
   response: responseSchema,
   attemptCount: countSchema,
 });

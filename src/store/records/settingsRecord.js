@@ -1,15 +1,15 @@
-import {z} from 'zod';
-import {dateTimeSchema} from './commonSchemas.js';
+import * as v from 'valibot';
+import {countSchema, dateTimeSchema} from './commonSchemas.js';
 
-export const settingsSchema = z.object({
-  deviceId: z.uuid(),
+export const settingsSchema = v.object({
+  deviceId: v.pipe(v.string(), v.uuid()),
   // Null until onboarding ends.
-  freeFieldId: z.string().nullable(),
-  currentFieldId: z.string().nullable(),
-  dailyGoalMin: z.int().positive(),
-  handwritingOn: z.boolean(),
+  freeFieldId: v.nullable(v.string()),
+  currentFieldId: v.nullable(v.string()),
+  dailyGoalMin: v.pipe(countSchema, v.minValue(1)),
+  handwritingOn: v.boolean(),
   // The AI provider that the learner agreed to send text and voice to.
-  consentedProviderName: z.string().nullable(),
+  consentedProviderName: v.nullable(v.string()),
   createdAt: dateTimeSchema,
 });
 

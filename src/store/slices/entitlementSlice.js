@@ -1,10 +1,10 @@
+import * as v from 'valibot';
 import {mergeStoreResult} from '../../domain/entitlement.js';
 import {coachUsageSchema} from '../records/entitlementRecord.js';
 
 function isValidUsageEntry([key, value]) {
-  return (
-    value !== undefined && coachUsageSchema.shape[key]?.safeParse(value).success
-  );
+  const schema = coachUsageSchema.entries[key];
+  return value !== undefined && schema !== undefined && v.is(schema, value);
 }
 
 export function createEntitlementSlice(set, get) {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'expo-crypto';
+import * as v from 'valibot';
 import {getLocalDate, getMonthKey} from '../../domain/localDate.js';
 import {fluencySessionSchema} from '../records/fluencyRecord.js';
 
@@ -31,7 +32,7 @@ export function createFluencySlice(set, get) {
       isInterrupted = false,
       at = new Date().toISOString(),
     }) {
-      const session = fluencySessionSchema.parse({
+      const session = v.parse(fluencySessionSchema, {
         id: randomUUID(),
         tense,
         prompt,

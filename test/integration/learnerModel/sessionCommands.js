@@ -55,7 +55,7 @@ export const sessionCommands = [
   defineCommand(
     'addFluencySession',
     {
-      tense: fc.constantFrom(...fluencySessionSchema.shape.tense.options),
+      tense: fc.constantFrom(...fluencySessionSchema.entries.tense.options),
       transcript: texts,
     },
     ({facts}, device, {tense, transcript}) => {

@@ -1,8 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Phone from 'lucide-react-native/icons/phone';
-import SpellCheck from 'lucide-react-native/icons/spell-check';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
@@ -15,12 +11,12 @@ import FeatureRow from './FeatureRow.js';
 
 const BENEFITS = [
   {
-    icon: MessagesSquare,
+    icon: 'messages-square',
     color: 'violet',
     text: 'Chat with a client, a boss or a colleague',
   },
-  {icon: Phone, color: 'accent', text: 'Speak in real voice calls'},
-  {icon: SpellCheck, color: 'mint', text: 'Get a score and corrections'},
+  {icon: 'phone', color: 'accent', text: 'Speak in real voice calls'},
+  {icon: 'spell-check', color: 'mint', text: 'Get a score and corrections'},
 ];
 
 /** The bonus step for a learner without Pro + AI. */
@@ -32,7 +28,7 @@ const CoachUpsell = ({coachCase}) => {
       coachCase={coachCase}
       tag={
         <Tag
-          icon={Lock}
+          icon="lock"
           label="Pro + AI"
           background="accent"
           color="onPrimary"

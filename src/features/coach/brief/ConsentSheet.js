@@ -1,6 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import BottomSheet from '../../../components/BottomSheet.js';
 import Button from '../../../components/Button.js';
 import FeatureRow from './FeatureRow.js';
@@ -8,17 +5,17 @@ import FeatureRow from './FeatureRow.js';
 const ConsentSheet = ({providerName, onAgree, onClose}) => (
   <BottomSheet title="Your coach is an AI" onClose={onClose}>
     <FeatureRow
-      icon={Sparkles}
+      icon="sparkles"
       color="violet"
       text={`We send your messages and your voice to ${providerName}, our AI provider, to get answers and a score.`}
     />
     <FeatureRow
-      icon={ShieldCheck}
+      icon="shield-check"
       color="mint"
       text="Deskspeak keeps your conversations only on this device."
     />
     <FeatureRow
-      icon={Lock}
+      icon="lock"
       color="accent"
       text="Don’t share private details or company secrets."
     />

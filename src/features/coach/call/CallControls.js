@@ -1,8 +1,3 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Hand from 'lucide-react-native/icons/hand';
-import Mic from 'lucide-react-native/icons/mic';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
-import Repeat from 'lucide-react-native/icons/repeat';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import IconButton from '../../../components/IconButton.js';
@@ -17,15 +12,15 @@ const PRESS_RETENTION_OFFSET = 200;
 function getTalkButton({phase, turnMode}) {
   const isAutoTurn = turnMode === 'autoTurn';
   if (phase === 'speaking') {
-    return {icon: Hand, label: 'Interrupt', background: 'primary'};
+    return {icon: 'hand', label: 'Interrupt', background: 'primary'};
   }
   if (phase === 'recording') {
     return isAutoTurn
-      ? {icon: ArrowUp, label: 'Send now', background: 'mint'}
-      : {icon: Mic, label: 'Let go to send', background: 'mint'};
+      ? {icon: 'arrow-up', label: 'Send now', background: 'mint'}
+      : {icon: 'mic', label: 'Let go to send', background: 'mint'};
   }
   const label = isAutoTurn ? 'Please wait' : 'Hold to talk';
-  return {icon: Mic, label, background: 'primary'};
+  return {icon: 'mic', label, background: 'primary'};
 }
 
 const Control = ({
@@ -64,7 +59,7 @@ const CallControls = ({call, controller}) => {
       <Control
         role="switch"
         aria-checked={isAutoTurn}
-        icon={Repeat}
+        icon="repeat"
         label="Auto-turn"
         background={isAutoTurn ? 'onInverse' : 'inverseOverlay'}
         color={isAutoTurn ? 'onPrimary' : 'onInverse'}
@@ -86,7 +81,7 @@ const CallControls = ({call, controller}) => {
         onPressOut={controller.releaseTalk}
       />
       <Control
-        icon={PhoneOff}
+        icon="phone-off"
         label="Hang up"
         background="coral"
         isDisabled={!isLive}

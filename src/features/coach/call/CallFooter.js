@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Phone from 'lucide-react-native/icons/phone';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
@@ -50,7 +49,7 @@ const CallFooter = ({call, session, controller}) => {
           />
           <Button
             label="Retry"
-            icon={Phone}
+            icon="phone"
             isDisabled={!isOnline}
             onPress={controller.retryCall}
             style={styles.button}

@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import IconButton from '../../../components/IconButton.js';
@@ -18,7 +17,7 @@ const CallHeader = ({usage, onOpenCase}) => {
   return (
     <Row>
       <IconButton
-        icon={FileText}
+        icon="file-text"
         label="Show the case"
         background="inverseOverlay"
         color="onInverse"

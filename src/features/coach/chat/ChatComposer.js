@@ -1,4 +1,3 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {StyleSheet} from 'react-native';
 import {MAX_TURN_LENGTH} from '../../../../protocol/limits.js';
 import IconButton from '../../../components/IconButton.js';
@@ -21,7 +20,7 @@ const ChatComposer = ({text, canSend, onChangeText, onSend}) => (
       inputStyle={[styles.input, text === '' && styles.emptyInput]}
     />
     <IconButton
-      icon={ArrowUp}
+      icon="arrow-up"
       label="Send"
       size={56}
       background="primary"

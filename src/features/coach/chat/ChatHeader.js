@@ -1,6 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import FileText from 'lucide-react-native/icons/file-text';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Chip from '../../../components/Chip.js';
@@ -21,7 +19,7 @@ const ChatHeader = ({coachCase, turns, statusText, onOpenCase, onEnd}) => {
       <Row gap="sm">
         <View style={styles.back}>
           <IconButton
-            icon={ChevronLeft}
+            icon="chevron-left"
             label="Back"
             background="transparent"
             onPress={() => navigation.goBack()}
@@ -37,7 +35,7 @@ const ChatHeader = ({coachCase, turns, statusText, onOpenCase, onEnd}) => {
           <AppText variant="caption">{statusText}</AppText>
         </View>
         <IconButton
-          icon={FileText}
+          icon="file-text"
           label="Show the case"
           onPress={onOpenCase}
         />

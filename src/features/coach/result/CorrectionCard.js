@@ -1,4 +1,3 @@
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
@@ -14,7 +13,7 @@ const CorrectionCard = ({correction}) => {
     <Card style={styles.card}>
       <MarkedText segments={originalSegments} />
       <Row gap="sm" style={styles.corrected}>
-        <Icon icon={CornerDownRight} size={20} />
+        <Icon icon="corner-down-right" size={20} />
         <MarkedText segments={correctedSegments} color="textPrimary" />
       </Row>
       <AppText variant="caption">{correction.note}</AppText>

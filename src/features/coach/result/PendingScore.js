@@ -1,6 +1,4 @@
 import {useFocusEffect} from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import SpellCheck from 'lucide-react-native/icons/spell-check';
 import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import EmptyState from '../../../components/EmptyState.js';
@@ -16,19 +14,19 @@ import {useCoachRequest} from '../useCoachRequest.js';
 
 const STATES = {
   scoring: {
-    icon: SpellCheck,
+    icon: 'spell-check',
     color: 'cyan',
     title: 'Checking your English…',
     message: 'Your coach is reading the conversation.',
   },
   failed: {
-    icon: CloudOff,
+    icon: 'cloud-off',
     color: 'coral',
     title: 'No score yet',
     message: 'Your conversation is saved. Asking again is free.',
   },
   exhausted: {
-    icon: CloudOff,
+    icon: 'cloud-off',
     color: 'coral',
     title: 'We can’t score this conversation',
     message: 'You can start the case again. This deletes the conversation.',

@@ -1,4 +1,3 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
@@ -83,7 +82,7 @@ const ScoreReport = ({coachCase, session, isNew}) => {
         <ListItem
           title="No corrections"
           subtitle="Your coach found no mistakes. Well done!"
-          leading={<IconTile icon={BadgeCheck} color="mint" size={44} />}
+          leading={<IconTile icon="badge-check" color="mint" size={44} />}
         />
       ) : (
         <AppText variant="heading" role="heading">

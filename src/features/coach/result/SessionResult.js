@@ -1,6 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useRef, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button.js';
@@ -61,7 +59,7 @@ const SessionResult = ({coachCase, session, isNew}) => {
         leading={<CharacterPortrait coachCase={coachCase} size={44} />}
         trailing={
           <Icon
-            icon={isTranscriptOpen ? ChevronUp : ChevronDown}
+            icon={isTranscriptOpen ? 'chevron-up' : 'chevron-down'}
             color="textBody"
           />
         }

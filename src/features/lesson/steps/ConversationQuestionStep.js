@@ -1,4 +1,3 @@
-import Mic from 'lucide-react-native/icons/mic';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
@@ -77,7 +76,7 @@ const ConversationQuestionStep = ({step, onContinue}) => {
 
   const microphoneButton = !attempt && (
     <IconButton
-      icon={Mic}
+      icon="mic"
       label="Say your answer"
       background="primary"
       color="onPrimary"

@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
@@ -31,7 +29,7 @@ const EmailChecklist = ({emailTask, emailResult}) => {
             aria-label={[label, hint].filter(Boolean).join(': ')}
             style={styles.item}>
             <Icon
-              icon={met ? CircleCheck : Circle}
+              icon={met ? 'circle-check' : 'circle'}
               color={met ? 'success' : 'textSecondary'}
             />
             <View style={styles.texts}>

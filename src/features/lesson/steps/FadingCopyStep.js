@@ -1,4 +1,3 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import AudioButtons from '../../../components/AudioButtons.js';
@@ -50,7 +49,7 @@ const Guide = ({clip, opacity}) => (
     </View>
     {opacity === 0 && (
       <View style={[StyleSheet.absoluteFill, styles.hiddenGuide]}>
-        <Icon icon={EyeOff} color="textSecondary" size={28} />
+        <Icon icon="eye-off" color="textSecondary" size={28} />
         <AppText variant="caption" isCentered>
           No guide now. You can still listen.
         </AppText>

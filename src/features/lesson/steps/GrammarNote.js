@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import X from 'lucide-react-native/icons/x';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
@@ -12,14 +9,14 @@ import {spacing} from '../../../theme/index.js';
 const GrammarNote = ({note}) => (
   <Card style={styles.card}>
     <Row>
-      <IconTile icon={Lightbulb} color="accent" size={32} />
+      <IconTile icon="lightbulb" color="accent" size={32} />
       <AppText variant="bodyBold" role="heading">
         {note.title}
       </AppText>
     </Row>
     <AppText>{note.explanation}</AppText>
     <Row gap="sm">
-      <Icon icon={X} color="error" size={18} />
+      <Icon icon="x" color="error" size={18} />
       <AppText
         color="error"
         aria-label={`Wrong: ${note.incorrectExample}`}
@@ -28,7 +25,7 @@ const GrammarNote = ({note}) => (
       </AppText>
     </Row>
     <Row gap="sm">
-      <Icon icon={Check} color="success" size={18} />
+      <Icon icon="check" color="success" size={18} />
       <AppText color="success" aria-label={`Right: ${note.correctExample}`}>
         {note.correctExample}
       </AppText>

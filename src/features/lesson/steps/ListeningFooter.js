@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Button from '../../../components/Button.js';
 import Footer from '../../../components/Footer.js';
 import LevelMeter from '../../../components/LevelMeter.js';
@@ -6,7 +5,7 @@ import LevelMeter from '../../../components/LevelMeter.js';
 const ListeningFooter = ({speechInput}) => (
   <Footer>
     <LevelMeter level={speechInput.level} />
-    <Button label="I’m done" icon={Check} onPress={speechInput.stopListening} />
+    <Button label="I’m done" icon="check" onPress={speechInput.stopListening} />
   </Footer>
 );
 

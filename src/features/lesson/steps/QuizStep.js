@@ -1,4 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
@@ -116,7 +115,7 @@ const QuizStep = ({step, caption, title, onContinue, children}) => {
       <Footer>
         <Button
           label="Go to the question"
-          icon={ArrowDown}
+          icon="arrow-down"
           onPress={() => scrollRef.current.scrollToEnd()}
         />
       </Footer>

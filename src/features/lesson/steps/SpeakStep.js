@@ -1,5 +1,3 @@
-import Mic from 'lucide-react-native/icons/mic';
-import Play from 'lucide-react-native/icons/play';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import AudioButtons from '../../../components/AudioButtons.js';
@@ -102,7 +100,7 @@ const SpeakStep = ({step, onContinue, onSkipSpeaking}) => {
           isCorrect={attempt.correct}
           {...getFeedbackTexts(speechResult, word.text)}
           retryLabel="Again"
-          retryIcon={Mic}
+          retryIcon="mic"
           onRetry={startAttempt}
           onContinue={isAnswered && onContinue}>
           {!isAnswered && renderExitButton('link')}
@@ -115,7 +113,7 @@ const SpeakStep = ({step, onContinue, onSkipSpeaking}) => {
         <Button
           variant={isDenied ? 'link' : 'primary'}
           label={failureStatus ? 'Try again' : 'Tap to speak'}
-          icon={Mic}
+          icon="mic"
           onPress={startAttempt}
         />
         {renderExitButton(isDenied ? 'primary' : 'link')}
@@ -156,7 +154,7 @@ const SpeakStep = ({step, onContinue, onSkipSpeaking}) => {
             <Button
               variant="link"
               label="Hear yourself"
-              icon={Play}
+              icon="play"
               onPress={() =>
                 audioPlayer.play([
                   {id: recordingUri, getSource: () => ({uri: recordingUri})},

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Appear from '../../../components/Appear.js';
 import AppText from '../../../components/AppText.js';
-import ScreenBody from '../../../components/ScreenBody.js';
+import FormBody from '../../../components/FormBody.js';
 import {useStopOnLeave} from '../../../components/useStopOnLeave.js';
 import {useServices} from '../../../services/ServicesContext.js';
 import {spacing} from '../../../theme/index.js';
@@ -9,7 +9,7 @@ import {spacing} from '../../../theme/index.js';
 const StepLayout = ({caption, title, children, ...bodyProps}) => {
   useStopOnLeave(useServices().audioPlayer.stop);
   return (
-    <ScreenBody {...bodyProps}>
+    <FormBody {...bodyProps}>
       <Appear from="right" style={styles.content}>
         <View>
           <AppText variant="caption">{caption}</AppText>
@@ -19,7 +19,7 @@ const StepLayout = ({caption, title, children, ...bodyProps}) => {
         </View>
         {children}
       </Appear>
-    </ScreenBody>
+    </FormBody>
   );
 };
 

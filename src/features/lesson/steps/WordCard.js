@@ -1,4 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
 import AudioButtons from '../../../components/AudioButtons.js';
@@ -39,7 +38,7 @@ const WordCard = ({word, isCovered, onUncover}) => {
             label="Show the word"
             onPress={onUncover}
             style={[StyleSheet.absoluteFill, styles.cover]}>
-            <Icon icon={Eye} color="link" size={28} />
+            <Icon icon="eye" color="link" size={28} />
             <AppText variant="bodyBold" color="link">
               Show the word
             </AppText>

@@ -6,7 +6,7 @@ import {advanceTime, setAppState} from '../../../test/renderApp.js';
 import {ServicesContext} from '../../services/ServicesContext.js';
 import {StoreContext} from '../../store/StoreContext.js';
 import {useTier} from '../../store/useTier.js';
-import {useEntitlementSync} from './useEntitlementSync.js';
+import EntitlementSync from './EntitlementSync.js';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -30,16 +30,13 @@ async function renderTier() {
   const store = await loadStore(services.storage);
   const wrapper = ({children}) => (
     <ServicesContext value={services}>
-      <StoreContext value={store}>{children}</StoreContext>
+      <StoreContext value={store}>
+        <EntitlementSync />
+        {children}
+      </StoreContext>
     </ServicesContext>
   );
-  const {result} = renderHook(
-    () => {
-      useEntitlementSync();
-      return useTier();
-    },
-    {wrapper},
-  );
+  const {result} = renderHook(useTier, {wrapper});
   await advanceTime(0);
   return result;
 }

@@ -7,7 +7,7 @@ import {useEntitlementCheck} from './useEntitlementCheck.js';
 const RECHECK_INTERVAL_MS = 15 * 60 * 1000;
 
 /** Checks the entitlement at launch, on reconnect, on foreground and on store updates. */
-export function useEntitlementSync() {
+const EntitlementSync = () => {
   const {billing} = useServices();
   const runCheck = useEntitlementCheck();
 
@@ -24,4 +24,8 @@ export function useEntitlementSync() {
       appStateSubscription.remove();
     };
   }, [billing, runCheck]);
-}
+
+  return null;
+};
+
+export default EntitlementSync;
