@@ -1,94 +1,26 @@
-import {Linking, Platform} from 'react-native';
-import {getStoreBillingModule} from '../../../modules/store-billing/index.js';
-import {createBillingService} from './BillingService.js';
+import {Linking} from 'react-native';
+import {
+  BILLING_UNAVAILABLE,
+  buildPurchase,
+  emitUpdate,
+  nativeModule,
+  OK,
+  PENDING_STATE,
+  PRO_AI_ID,
+  PRO_ID,
+  setPurchases,
+  setUpPlayStore,
+} from '../../../test/setUpPlayStore.js';
 
-jest.mock('../../../modules/store-billing/index.js');
-
-const OK = {responseCode: 0};
-const USER_CANCELED = {responseCode: 1};
-const BILLING_UNAVAILABLE = {responseCode: 3};
-const ITEM_ALREADY_OWNED = {responseCode: 7};
-const PENDING_STATE = 2;
-
-const PAID_PHASE = {
-  billingPeriod: 'P1Y',
-  formattedPrice: '₹999',
-  priceAmountMicros: 999e6,
-};
-const FREE_PHASE = {
-  billingPeriod: 'P3D',
-  formattedPrice: 'Free',
-  priceAmountMicros: 0,
-};
-const OFFERS = [
-  {
-    offerId: 'trial',
-    offerToken: 'trial',
-    pricingPhases: [FREE_PHASE, PAID_PHASE],
-  },
-  {offerId: null, offerToken: 'base', pricingPhases: [PAID_PHASE]},
-];
-const PRO_ID = 'deskspeak.pro.year';
-const PRO_AI_ID = 'deskspeak.proai.year';
-
-let listeners;
-let nativeModule;
 let billing;
 
-function buildPurchase(productId, overrides) {
-  return {
-    productIds: [productId],
-    purchaseToken: `token:${productId}`,
-    purchaseState: 1,
-    purchaseTime: 1000,
-    isAcknowledged: true,
-    isAutoRenewing: true,
-    ...overrides,
-  };
-}
-
-function setPurchases(...purchases) {
-  nativeModule.queryPurchases.mockResolvedValue({...OK, purchases});
-}
-
-function emitUpdate(update) {
-  listeners.forEach(listener => listener({purchases: [], ...update}));
-}
-
-function endFlowWith(update) {
-  nativeModule.launchBillingFlow.mockImplementation(async () => {
-    setImmediate(() => emitUpdate(update));
-    return OK;
-  });
-}
+beforeEach(() => {
+  billing = setUpPlayStore();
+});
 
 function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
 }
-
-beforeEach(() => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  listeners = new Set();
-  nativeModule = {
-    startConnection: jest.fn(async () => OK),
-    queryProductDetails: jest.fn(async () => ({
-      ...OK,
-      products: [PRO_ID, PRO_AI_ID].map(productId => ({
-        productId,
-        offers: OFFERS,
-      })),
-    })),
-    queryPurchases: jest.fn(async () => ({...OK, purchases: []})),
-    launchBillingFlow: jest.fn(),
-    acknowledgePurchase: jest.fn(async () => OK),
-    addListener(eventName, listener) {
-      listeners.add(listener);
-      return {remove: () => listeners.delete(listener)};
-    },
-  };
-  getStoreBillingModule.mockReturnValue(nativeModule);
-  billing = createBillingService();
-});
 
 test('offers carry the base price, and the trial only on annual Pro + AI', async () => {
   expect(await billing.getOffers()).toEqual([
@@ -162,85 +94,6 @@ describe('getEntitlement', () => {
 
     expect(await billing.getEntitlement()).toMatchObject({tier: 'pro'});
     await flushPromises();
-  });
-});
-
-describe('purchase', () => {
-  test('starts a first annual Pro + AI plan with the trial offer', async () => {
-    endFlowWith({...OK, purchases: [buildPurchase(PRO_AI_ID)]});
-
-    expect(await billing.purchase('proAI', 'year')).toMatchObject({
-      tier: 'proAI',
-    });
-    expect(nativeModule.launchBillingFlow).toHaveBeenCalledWith(
-      PRO_AI_ID,
-      'trial',
-      null,
-      'CHARGE_FULL_PRICE',
-    );
-  });
-
-  test('an upgrade replaces the old purchase at full price', async () => {
-    setPurchases(buildPurchase(PRO_ID));
-    endFlowWith({...OK, purchases: [buildPurchase(PRO_AI_ID)]});
-
-    await billing.purchase('proAI', 'year');
-
-    expect(nativeModule.launchBillingFlow).toHaveBeenCalledWith(
-      PRO_AI_ID,
-      'base',
-      `token:${PRO_ID}`,
-      'CHARGE_FULL_PRICE',
-    );
-  });
-
-  test('a downgrade is deferred and keeps the current plan', async () => {
-    setPurchases(buildPurchase(PRO_AI_ID));
-    endFlowWith(OK);
-
-    expect(await billing.purchase('pro', 'year')).toMatchObject({
-      tier: 'proAI',
-    });
-    expect(nativeModule.launchBillingFlow).toHaveBeenCalledWith(
-      PRO_ID,
-      'base',
-      `token:${PRO_AI_ID}`,
-      'DEFERRED',
-    );
-  });
-
-  test.each([
-    ['cancelled', USER_CANCELED],
-    ['storeFailure', BILLING_UNAVAILABLE],
-    [
-      'pending',
-      {
-        ...OK,
-        purchases: [buildPurchase(PRO_ID, {purchaseState: PENDING_STATE})],
-      },
-    ],
-  ])('rejects as %s', async (reason, update) => {
-    endFlowWith(update);
-
-    await expect(billing.purchase('pro', 'year')).rejects.toMatchObject({
-      reason,
-    });
-  });
-
-  test('rejects and stops listening when the flow cannot launch', async () => {
-    nativeModule.launchBillingFlow.mockResolvedValue(BILLING_UNAVAILABLE);
-
-    await expect(billing.purchase('pro', 'year')).rejects.toThrow('code 3');
-    expect(listeners.size).toBe(0);
-  });
-
-  test('grants a product that the account already owns', async () => {
-    nativeModule.launchBillingFlow.mockImplementation(async () => {
-      setPurchases(buildPurchase(PRO_ID));
-      return ITEM_ALREADY_OWNED;
-    });
-
-    expect(await billing.purchase('pro', 'year')).toMatchObject({tier: 'pro'});
   });
 });
 
