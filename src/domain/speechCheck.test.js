@@ -66,10 +66,10 @@ describe('score', () => {
       minLength: 1,
       maxLength: 12,
     });
-    const toSentence = indexes =>
+    const buildSentence = indexes =>
       indexes.map(index => VOCABULARY[index]).join(' ');
     assertProperty(wordIndexes, wordIndexes, (target, spoken) => {
-      expect(getAccuracy(toSentence(target), toSentence(spoken))).toBe(
+      expect(getAccuracy(buildSentence(target), buildSentence(spoken))).toBe(
         Math.max(
           0,
           1 - distance(target.join(''), spoken.join('')) / target.length,

@@ -37,7 +37,8 @@ async function replayEvents(emitEvents) {
   await advanceTime(0);
 }
 
-const say = text => replayEvents(() => nativeSpeech.emitInterim(text));
+const emitTranscript = text =>
+  replayEvents(() => nativeSpeech.emitInterim(text));
 
 /** Opens the Lab on the past simple, offline and with the real speech adapter. */
 async function openLab() {
@@ -70,7 +71,7 @@ async function startSession() {
 
 async function finishSession(transcript) {
   const app = await startSession();
-  await say(transcript);
+  await emitTranscript(transcript);
   await app.pressButton('I’m done');
   return app;
 }
@@ -78,10 +79,10 @@ async function finishSession(transcript) {
 test('a full minute offline, across a restart of the recogniser, is marked and stored', async () => {
   const {readSessions} = await startSession();
 
-  await say('yesterday I arrived early');
+  await emitTranscript('yesterday I arrived early');
   await advanceTime(30000);
   await replayEvents(() => nativeSpeech.emitFailure('no-speech'));
-  await say('and I goed to a meeting');
+  await emitTranscript('and I goed to a meeting');
   await advanceTime(29000);
   expect(screen.getByText(STORY)).toBeOnTheScreen();
   expect(screen.getByLabelText('1 second left')).toBeOnTheScreen();
@@ -116,7 +117,7 @@ test('the language data loads with the first word, not before', async () => {
   await startSession();
   expect(loadLanguageData).not.toHaveBeenCalled();
 
-  await say('yesterday');
+  await emitTranscript('yesterday');
 
   expect(loadLanguageData).toHaveBeenCalledTimes(1);
 });
@@ -152,7 +153,7 @@ test.each([
   ],
 ])('%s keeps what was said', async (_, interrupt) => {
   const {readSessions} = await startSession();
-  await say(STORY);
+  await emitTranscript(STORY);
 
   await interrupt();
 
@@ -165,7 +166,7 @@ test.each([
 
 test('closing the session lists what was said under past sessions', async () => {
   const {pressButton} = await startSession();
-  await say(STORY);
+  await emitTranscript(STORY);
 
   await pressButton('Close');
 
@@ -199,12 +200,24 @@ test('without the on-device recogniser it asks for a connection', async () => {
   expect(screen.getByText('Speech check needs a connection')).toBeOnTheScreen();
 });
 
-test('a denied permission links to the settings and is checked again on return', async () => {
+async function startDeniedSession() {
   nativeModule.getPermissionsAsync.mockResolvedValue({status: 'denied'});
   nativeModule.requestPermissionsAsync.mockResolvedValue({status: 'denied'});
-  const {pressButton, services} = await startSession();
+  const app = await startSession();
+  await screen.findByText('Deskspeak can’t hear you');
+  return app;
+}
+
+test('a denied permission links to the system settings', async () => {
+  const {pressButton, services} = await startDeniedSession();
+
   await pressButton('Open settings');
+
   expect(services.device.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a denied permission is checked again on return', async () => {
+  await startDeniedSession();
 
   nativeModule.getPermissionsAsync.mockResolvedValue({status: 'granted'});
   await setAppState('active');

@@ -75,7 +75,7 @@ test('an unknown product is refused', async context => {
 });
 
 test('a renewed proof shares the counters of its subscription', async context => {
-  const {createClient, database} = await startAppleInstance(
+  const {createClient} = await startAppleInstance(
     context,
     databaseUrl,
     trustedSigner,
@@ -90,8 +90,22 @@ test('a renewed proof shares the counters of its subscription', async context =>
   const {chatsUsed} = await createClient(await signRenewal('2')).getUsage();
 
   assert.equal(chatsUsed, 1);
+});
+
+test('the original transaction id is not stored', async context => {
+  const {createClient, database} = await startAppleInstance(
+    context,
+    databaseUrl,
+    trustedSigner,
+  );
+  const originalTransactionId = '4000000004';
+  const token = await trustedSigner.signTransaction({originalTransactionId});
+
+  const {status} = await createClient(token).sendChat();
+
   const {rows} = await database.query('SELECT subscriber_key FROM cycles');
-  assert.ok(!JSON.stringify(rows).includes('3000000003'));
+  assert.equal(status, 200);
+  assert.ok(!JSON.stringify(rows).includes(originalTransactionId));
 });
 
 test('a sandbox purchase uses the sandbox API and a small allowance of its own', async context => {

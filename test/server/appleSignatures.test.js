@@ -93,7 +93,7 @@ for (const [description, createToken, message] of FORGED_TOKENS) {
   });
 }
 
-const FLAWED_CHAINS = [
+const INVALID_CHAINS = [
   ['an intermediate that is no CA', {intermediate: {isCa: false}}, /not a CA/],
   ['an intermediate without its OID', {intermediate: {oid: null}}, /extension/],
   ['a leaf without its OID', {leaf: {oid: null}}, /extension/],
@@ -105,7 +105,7 @@ const FLAWED_CHAINS = [
   ],
 ];
 
-for (const [description, overrides, message] of FLAWED_CHAINS) {
+for (const [description, overrides, message] of INVALID_CHAINS) {
   test(`a chain to the pinned root with ${description} is refused`, async context => {
     const {client} = await startAppleInstance(
       context,

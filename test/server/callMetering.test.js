@@ -15,17 +15,17 @@ import {waitUntil} from './support/waitUntil.js';
 const databaseUrl = await createFileDatabase();
 
 /** Speaks every 30 s, so that the silence timeout does not end the call. */
-async function holdCall({clock}, call, seconds) {
-  for (let elapsed = 0; elapsed < seconds; elapsed += 30) {
+async function keepCallActive({clock}, call, seconds) {
+  for (let elapsedSeconds = 0; elapsedSeconds < seconds; elapsedSeconds += 30) {
     call.sendAudio();
     await call.flush();
-    await advanceCall(clock, call, Math.min(30, seconds - elapsed));
+    await advanceCall(clock, call, Math.min(30, seconds - elapsedSeconds));
   }
 }
 
 async function failCallAfter(instance, seconds, client = instance.client) {
   const call = await client.startCall();
-  await holdCall(instance, call, seconds);
+  await keepCallActive(instance, call, seconds);
   await dropCall(instance, call);
 }
 
@@ -59,7 +59,7 @@ test('the meter is saved during the call', async context => {
 
   await advanceCall(clock, call, 3);
 
-  await waitUntil(async () => (await client.getSecondsUsed()) === 3);
+  assert.equal(await waitUntil(() => client.getSecondsUsed()), 3);
 });
 
 test('the warning begins at one minute left', async context => {
@@ -85,7 +85,7 @@ test('a call with one minute left is cut at 70 s and scored', async context => {
   await setCycleUsage(instance, {callSeconds: 3540});
   const call = await instance.client.startCall();
 
-  await holdCall(instance, call, 70);
+  await keepCallActive(instance, call, 70);
 
   const {endReason, secondsUsed, score} = await call.receive('result');
   assert.deepEqual(

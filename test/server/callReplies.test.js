@@ -133,7 +133,8 @@ test('an interrupt during transcription loses neither that turn nor the next', a
   transcription.resolve('Wait a moment.');
 
   await call.receive('replySegment');
-  const [first, second] = call.getMessages('userTranscript');
-  assert.equal(first.text, 'Wait a moment.');
-  assert.match(second.text, /discuss/);
+  const [firstTranscript, secondTranscript] =
+    call.getMessages('userTranscript');
+  assert.equal(firstTranscript.text, 'Wait a moment.');
+  assert.match(secondTranscript.text, /discuss/);
 });

@@ -12,9 +12,9 @@ import {waitUntil} from './support/waitUntil.js';
 
 const databaseUrl = await createFileDatabase();
 
-async function repeatRequest(count, sendRequest) {
+async function repeatRequest(requestCount, sendRequest) {
   const statuses = [];
-  for (let index = 0; index < count; index += 1) {
+  for (let index = 0; index < requestCount; index += 1) {
     statuses.push((await sendRequest()).status);
   }
   return statuses;

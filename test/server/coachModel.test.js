@@ -179,12 +179,12 @@ test("an abort closes the provider's connection", async context => {
   await connectionClosed;
 });
 
-test("the role-play prompt comes from the server's case, with learner text only as a user message", async context => {
+test("the role-play prompt comes from the server's case", async context => {
   const {coachModel, requests} = await startMockProvider(context);
 
   await getReply(coachModel);
 
-  const [system, ...messages] = JSON.parse(requests[0].body).messages;
+  const [system] = JSON.parse(requests[0].body).messages;
   const {initialMessage, hiddenFacts, targetWords} = CONVERSATION.coachCase;
   for (const expectedText of [
     initialMessage,
@@ -194,6 +194,14 @@ test("the role-play prompt comes from the server's case, with learner text only 
   ]) {
     assert.ok(system.content.includes(expectedText), expectedText);
   }
+});
+
+test('learner text is sent only as a user message', async context => {
+  const {coachModel, requests} = await startMockProvider(context);
+
+  await getReply(coachModel);
+
+  const [system, ...messages] = JSON.parse(requests[0].body).messages;
   assert.ok(!system.content.includes(INJECTION));
   assert.deepEqual(messages, [{role: 'user', content: INJECTION}]);
 });

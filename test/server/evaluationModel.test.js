@@ -49,15 +49,24 @@ test('an evaluation quotes the transcript as JSON data', async context => {
   });
 });
 
-test("a call's rubric has the case's criteria and excludes spelling", async context => {
+async function getRubric(context, coachCase) {
   const {coachModel, requests} = await startMockProvider(context);
+  await getEvaluation(coachModel, {...CONVERSATION, coachCase});
+  return JSON.parse(requests[0].body).messages[0].content;
+}
+
+test("a call's rubric has the case's criteria", async context => {
   const coachCase = getCase(CALL_CASE_ID);
 
-  await getEvaluation(coachModel, {...CONVERSATION, coachCase});
+  const rubric = await getRubric(context, coachCase);
 
-  const [{content}] = JSON.parse(requests[0].body).messages;
-  assert.ok(coachCase.successCriteria.every(text => content.includes(text)));
-  assert.match(content, /Never correct or penalize spelling/);
+  assert.ok(coachCase.successCriteria.every(text => rubric.includes(text)));
+});
+
+test("a call's rubric excludes spelling", async context => {
+  const rubric = await getRubric(context, getCase(CALL_CASE_ID));
+
+  assert.match(rubric, /Never correct or penalize spelling/);
 });
 
 test('an evaluation inside a code fence is accepted', async context => {

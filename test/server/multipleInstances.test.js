@@ -15,17 +15,21 @@ import {waitUntil} from './support/waitUntil.js';
 const databaseUrl = await createFileDatabase();
 
 async function startInstancePair(context) {
-  const first = await startInstance(context, databaseUrl);
-  const second = await startInstance(context, databaseUrl, {
-    clock: first.clock,
+  const firstInstance = await startInstance(context, databaseUrl);
+  const secondInstance = await startInstance(context, databaseUrl, {
+    clock: firstInstance.clock,
   });
   const getClient = index =>
-    first.client.withUrl([first, second][index % 2].url);
-  return {...first, getClient};
+    firstInstance.client.withUrl(
+      [firstInstance, secondInstance][index % 2].url,
+    );
+  return {...firstInstance, getClient};
 }
 
-function runConcurrently(count, runTask) {
-  return Promise.all(Array.from({length: count}, (_, index) => runTask(index)));
+function runConcurrently(taskCount, runTask) {
+  return Promise.all(
+    Array.from({length: taskCount}, (_, index) => runTask(index)),
+  );
 }
 
 function countOutcomes(responses) {
@@ -37,8 +41,8 @@ function countOutcomes(responses) {
   return counts;
 }
 
-async function issueSocketPaths(getClient, count) {
-  const responses = await runConcurrently(count, index =>
+async function issueSocketPaths(getClient, ticketCount) {
+  const responses = await runConcurrently(ticketCount, index =>
     getClient(index).withNewSession().requestCall(),
   );
   return responses.map(({body}) => body.socketPath);
@@ -101,15 +105,15 @@ test('60 concurrent turns of one session get 27 replies for one chat', async con
 });
 
 test('concurrent empty endings refund a chat once', async context => {
-  const pair = await startInstancePair(context);
-  await setCycleUsage(pair, {chatCount: 20});
-  await pair.client.sendChat();
+  const instancePair = await startInstancePair(context);
+  await setCycleUsage(instancePair, {chatCount: 20});
+  await instancePair.client.sendChat();
 
   await runConcurrently(20, index =>
-    pair.getClient(index).endChat({turns: []}),
+    instancePair.getClient(index).endChat({turns: []}),
   );
 
-  assert.equal((await pair.client.getUsage()).chatsUsed, 20);
+  assert.equal((await instancePair.client.getUsage()).chatsUsed, 20);
 });
 
 test('one ticket used on both instances at once starts one call', async context => {
@@ -125,31 +129,34 @@ test('one ticket used on both instances at once starts one call', async context 
 });
 
 test('parallel calls cannot overdraw minutes', async context => {
-  const pair = await startInstancePair(context);
-  await setCycleUsage(pair, {callSeconds: 3600 - 20});
-  const socketPaths = await issueSocketPaths(pair.getClient, 20);
+  const instancePair = await startInstancePair(context);
+  await setCycleUsage(instancePair, {callSeconds: 3600 - 20});
+  const socketPaths = await issueSocketPaths(instancePair.getClient, 20);
 
-  const calls = await connectConcurrently(pair.getClient, socketPaths);
+  const calls = await connectConcurrently(instancePair.getClient, socketPaths);
 
   assert.equal(calls.length, 1);
-  await advanceCall(pair.clock, calls[0], 30);
+  await advanceCall(instancePair.clock, calls[0], 30);
   assert.equal((await calls[0].receive('result')).secondsUsed, 30);
   assertError(
-    await pair.getClient(1).requestCall(),
+    await instancePair.getClient(1).requestCall(),
     429,
     'cycle_limit_reached',
   );
 });
 
 test('a ticket issued earlier is refused once the minutes are used', async context => {
-  const pair = await startInstancePair(context);
-  await setCycleUsage(pair, {callSeconds: 3600 - 5});
-  const [socketPath] = await issueSocketPaths(pair.getClient, 1);
-  const firstCall = await pair.client.startCall();
-  await advanceCall(pair.clock, firstCall, 5);
+  const instancePair = await startInstancePair(context);
+  await setCycleUsage(instancePair, {callSeconds: 3600 - 5});
+  const [socketPath] = await issueSocketPaths(instancePair.getClient, 1);
+  const firstCall = await instancePair.client.startCall();
+  await advanceCall(instancePair.clock, firstCall, 5);
   await firstCall.hangUp();
 
-  const call = await CallClient.connect(pair.getClient(1).url, socketPath);
+  const call = await CallClient.connect(
+    instancePair.getClient(1).url,
+    socketPath,
+  );
 
   assert.equal((await call.receive('error')).code, 'cycle_limit_reached');
 });
@@ -170,13 +177,16 @@ test('a renewed lease keeps other instances from starting a call', async context
 });
 
 test('a stalled instance ends its call after another takes the lease', async context => {
-  const stalled = await startInstance(context, databaseUrl);
-  const other = await startInstance(context, databaseUrl);
-  const stalledCall = await stalled.client.startCall();
-  other.clock.advanceTime(8000);
-  await stalled.client.withUrl(other.url).withNewSession().startCall();
+  const stalledInstance = await startInstance(context, databaseUrl);
+  const otherInstance = await startInstance(context, databaseUrl);
+  const stalledCall = await stalledInstance.client.startCall();
+  otherInstance.clock.advanceTime(8000);
+  await stalledInstance.client
+    .withUrl(otherInstance.url)
+    .withNewSession()
+    .startCall();
 
-  stalled.clock.advanceTime(3000);
+  stalledInstance.clock.advanceTime(3000);
 
   assert.equal(
     (await stalledCall.receive('error')).code,
@@ -185,16 +195,22 @@ test('a stalled instance ends its call after another takes the lease', async con
 });
 
 test('a killed instance loses at most 5 s of metering and its lease expires', async context => {
-  const killed = startScript(context, 'test/server/support/runInstance.js', {
-    DATABASE_URL: databaseUrl,
-  });
+  const killedInstance = startScript(
+    context,
+    'test/server/support/runInstance.js',
+    {
+      DATABASE_URL: databaseUrl,
+    },
+  );
   const {client, clock} = await startInstance(context, databaseUrl, {
     clock: new ManualClock(Date.now()),
   });
-  const call = await client.withUrl(await killed.waitForUrl()).startCall();
+  const call = await client
+    .withUrl(await killedInstance.waitForUrl())
+    .startCall();
   await waitUntil(() => call.getMessages('usage').at(-1).secondsUsed >= 8);
 
-  killed.child.kill('SIGKILL');
+  killedInstance.child.kill('SIGKILL');
   await call.closed;
   clock.setTime(Date.now());
 

@@ -95,13 +95,13 @@ test('a call fails when an outage outlasts its lease', async context => {
 
 test('shutdown saves a live call and lets it resume on another instance', async context => {
   const {app, client, clock} = await startInstance(context, databaseUrl);
-  const other = await startInstance(context, databaseUrl, {clock});
+  const otherInstance = await startInstance(context, databaseUrl, {clock});
   const call = await client.startCall();
   await advanceCall(clock, call, 2);
 
   await app.close();
 
-  const otherClient = client.withUrl(other.url);
+  const otherClient = client.withUrl(otherInstance.url);
   assert.equal((await call.receive('error')).code, 'service_unavailable');
   assert.equal(await otherClient.getSecondsUsed(), 2);
   assert.equal((await otherClient.requestCall()).status, 200);

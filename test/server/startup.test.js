@@ -150,15 +150,24 @@ test('the production server has no default database', async context => {
   });
 });
 
-test('the production server refuses a fake proof and exits cleanly on SIGTERM', async context => {
+async function startProductionServer(context) {
   const {child, exited, waitForUrl} = startScript(
     context,
     'server/index.js',
     ENVIRONMENT,
   );
-  const client = new CoachClient(await waitForUrl());
-  assert.equal((await client.sendRequest('/health')).status, 200);
+  return {child, exited, client: new CoachClient(await waitForUrl())};
+}
+
+test('the production server refuses a fake proof', async context => {
+  const {client} = await startProductionServer(context);
+
   assertError(await client.sendChat(), 401, 'purchase_invalid');
+});
+
+test('a healthy production server exits with code 0 on SIGTERM', async context => {
+  const {child, client, exited} = await startProductionServer(context);
+  assert.equal((await client.sendRequest('/health')).status, 200);
 
   child.kill('SIGTERM');
 

@@ -5,7 +5,7 @@ import {
   getRoundResults,
 } from './practiceRound.js';
 
-function playRound(verdicts) {
+function answerQuestions(verdicts) {
   return verdicts.reduce(
     (round, isCorrect) => advanceRound(answerQuestion(round, {isCorrect})),
     createRound([{word: 'budget'}, {word: 'cost'}]),
@@ -13,7 +13,7 @@ function playRound(verdicts) {
 }
 
 test('a missed word is asked again at the end', () => {
-  expect(playRound([false]).questions.map(({word}) => word)).toEqual([
+  expect(answerQuestions([false]).questions.map(({word}) => word)).toEqual([
     'budget',
     'cost',
     'budget',
@@ -21,15 +21,15 @@ test('a missed word is asked again at the end', () => {
 });
 
 test('a missed retry is not asked a third time', () => {
-  expect(playRound([false, true, false]).questions).toHaveLength(3);
+  expect(answerQuestions([false, true, false]).questions).toHaveLength(3);
 });
 
 test('advancing twice skips no question', () => {
-  expect(advanceRound(playRound([true])).questionIndex).toBe(1);
+  expect(advanceRound(answerQuestions([true])).questionIndex).toBe(1);
 });
 
 test('the results hold the first answer to each word', () => {
-  expect(getRoundResults(playRound([false, true, true]))).toEqual([
+  expect(getRoundResults(answerQuestions([false, true, true]))).toEqual([
     {word: 'budget', isCorrect: false},
     {word: 'cost', isCorrect: true},
   ]);

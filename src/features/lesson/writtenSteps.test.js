@@ -1,19 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {StyleSheet} from 'react-native';
-import {STEP_INDEXES, renderLesson} from '../../../test/renderLesson.js';
-
-const renderStep = type =>
-  renderLesson({answeredStepCount: STEP_INDEXES[type]});
-const queryButton = name => screen.queryByRole('button', {name});
-
-async function checkText({enterText, pressButton}, label, text) {
-  await enterText(label, text);
-  await pressButton('Check');
-}
-
-async function readAnswer({readLessonRecord}, stepName) {
-  return (await readLessonRecord()).answers[`finance-a1-1.${stepName}`];
-}
+import {
+  checkText,
+  queryButton,
+  readAnswer,
+  renderStep,
+} from '../../../test/writtenStepActions.js';
 
 describe('word intro', () => {
   async function checkWord(lesson, text, synonym) {
@@ -81,58 +72,6 @@ describe('word intro', () => {
 
     expect(screen.getByText(/That is too long/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Write the word')).toHaveDisplayValue('bud');
-  });
-});
-
-describe('fading copy', () => {
-  const SENTENCE = 'we spend too much on taxis';
-  const getGuideOpacity = () =>
-    StyleSheet.flatten(
-      screen.getByTestId('copy-guide', {includeHiddenElements: true}).props
-        .style,
-    ).opacity;
-
-  test('the guide fades over four tries, and the last one saves the answer', async () => {
-    const lesson = await renderStep('fadingCopy');
-    const opacities = [];
-
-    for (const buttonName of ['Next try', 'Next try', 'Next try', 'Continue']) {
-      opacities.push(getGuideOpacity());
-      await checkText(lesson, 'Write the sentence', SENTENCE);
-      await lesson.pressButton(buttonName);
-    }
-
-    expect(opacities).toEqual([1, 0.6, 0.3, 0]);
-    expect(await readAnswer(lesson, 'fadingCopy.spend')).toMatchObject({
-      correct: true,
-      score: 1,
-    });
-  });
-
-  test('the current try and its draft survive a restart', async () => {
-    const lesson = await renderStep('fadingCopy');
-    await checkText(lesson, 'Write the sentence', SENTENCE);
-    await lesson.pressButton('Next try');
-    await lesson.enterText('Write the sentence', 'We spe');
-
-    await lesson.restartApp();
-    await lesson.pressButton('Continue lesson');
-
-    expect(screen.getByText('Copying · Try 2 of 4')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Write the sentence')).toHaveDisplayValue(
-      'We spe',
-    );
-  });
-
-  test('three wrong attempts conclude a try', async () => {
-    const lesson = await renderStep('fadingCopy');
-
-    for (const text of ['we', 'we spend', 'we spend to much']) {
-      expect(queryButton('Next try')).toBeNull();
-      await checkText(lesson, 'Write the sentence', text);
-    }
-
-    expect(queryButton('Next try')).toBeOnTheScreen();
   });
 });
 

@@ -161,7 +161,7 @@ describe('a session', () => {
     expect((await session.result).status).toBe('failed');
   });
 
-  test('restores playback and removes its listeners', async () => {
+  test('restores playback when it ends', async () => {
     setAudioModeAsync.mockClear();
     const session = await startRecognition();
 
@@ -169,6 +169,14 @@ describe('a session', () => {
     await session.result;
 
     expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('removes its listeners when it ends', async () => {
+    const session = await startRecognition();
+
+    session.abort();
+    await session.result;
+
     expect(nativeSpeech.getListenerCount()).toBe(0);
   });
 

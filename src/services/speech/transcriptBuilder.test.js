@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {createTranscriptBuilder} from './transcriptBuilder.js';
 
-const interim = text => ({text, isFinal: false});
-const final = text => ({text, isFinal: true});
-const afterPause = result => ({...result, delayMs: 2000});
+const buildInterim = text => ({text, isFinal: false});
+const buildFinal = text => ({text, isFinal: true});
+const addPauseBefore = result => ({...result, delayMs: 2000});
 
 function buildTranscript(results, canRestate = true) {
   const builder = createTranscriptBuilder({canRestate});
@@ -19,57 +19,62 @@ beforeEach(() => jest.useFakeTimers());
 test.each([
   [
     'a revised interim result',
-    [interim('eye'), interim('I met'), final('I met him')],
+    [buildInterim('eye'), buildInterim('I met'), buildFinal('I met him')],
     'I met him',
   ],
   [
     'an empty final result',
-    [interim('I met him'), final(''), interim('then')],
+    [buildInterim('I met him'), buildFinal(''), buildInterim('then')],
     'I met him then',
   ],
   [
     'a revised repeat of a final result',
-    [final('I meet him today'), final(' I met him today.')],
+    [buildFinal('I meet him today'), buildFinal(' I met him today.')],
     'I met him today.',
   ],
   [
     'cumulative results after a final one',
     [
-      final('I met him'),
-      interim(' I met him and'),
-      final(' I met him and left'),
+      buildFinal('I met him'),
+      buildInterim(' I met him and'),
+      buildFinal(' I met him and left'),
     ],
     'I met him and left',
   ],
   [
     'a last result that restates every segment',
     [
-      final('I met him'),
-      interim(' we talked'),
-      final(' I met him we talked a lot'),
+      buildFinal('I met him'),
+      buildInterim(' we talked'),
+      buildFinal(' I met him we talked a lot'),
     ],
     'I met him we talked a lot',
   ],
   [
     'a sentence that is said twice',
-    [final('I met him'), interim(' I'), interim(' I met'), final(' I met him')],
+    [
+      buildFinal('I met him'),
+      buildInterim(' I'),
+      buildInterim(' I met'),
+      buildFinal(' I met him'),
+    ],
     'I met him I met him',
   ],
   [
     'a long hypothesis that resets without a final result',
-    [interim('we talked about the budget'), interim('then')],
+    [buildInterim('we talked about the budget'), buildInterim('then')],
     'we talked about the budget then',
   ],
   [
     'a short hypothesis that resets after a pause',
-    [interim('we talked'), afterPause(interim('then'))],
+    [buildInterim('we talked'), addPauseBefore(buildInterim('then'))],
     'we talked then',
   ],
   [
     'number words that become digits',
     [
-      interim('it cost twenty five dollars'),
-      afterPause(interim('it cost $25')),
+      buildInterim('it cost twenty five dollars'),
+      addPauseBefore(buildInterim('it cost $25')),
     ],
     'it cost $25',
   ],
@@ -79,7 +84,10 @@ test.each([
 
 test('Android: similar final results are separate segments', () => {
   expect(
-    buildTranscript([final('I go to work'), final('I went to work')], false),
+    buildTranscript(
+      [buildFinal('I go to work'), buildFinal('I went to work')],
+      false,
+    ),
   ).toBe('I go to work I went to work');
 });
 
@@ -95,8 +103,8 @@ const getResults = (phrases, isCumulative) =>
     const prefix = isCumulative ? phrases.slice(0, phraseIndex).flat() : [];
     const getText = count => [...prefix, ...words.slice(0, count)].join(' ');
     return [
-      ...words.map((_, index) => interim(getText(index + 1))),
-      final(getText(words.length)),
+      ...words.map((_, index) => buildInterim(getText(index + 1))),
+      buildFinal(getText(words.length)),
     ];
   });
 

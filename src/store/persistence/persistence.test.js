@@ -135,7 +135,7 @@ describe.each([
     expect(Object.keys(state.wordsByLessonId[LESSON_ID])).toHaveLength(2);
   });
 
-  test('stays in place if its backup cannot be written', async () => {
+  test('stays under its key if its backup cannot be written', async () => {
     const storage = await corruptLesson();
     storage.shouldFail = methodName => methodName === 'multiSet';
 
@@ -186,7 +186,7 @@ describe('reset', () => {
   });
 
   test.each([1, 2, 3, 4, 5, 6, 7, 8])(
-    'is completed by the next launch when storage dies after %i calls',
+    'is completed by the next launch when storage fails after %i calls',
     async callLimit => {
       const {storage, store} = await createLearner({answeredStepCount: 3});
       const {deviceId} = store.getState().settings;

@@ -21,7 +21,7 @@ const USAGE = {
 let storage;
 let getState;
 
-/** Starts a check; the returned function answers it and awaits its end. */
+/** Starts a check; the returned function resolves it and awaits its end. */
 function startCheck() {
   let resolveQuery;
   const check = getState().checkEntitlement({
@@ -39,19 +39,19 @@ beforeEach(async () => {
 });
 
 test('a late result does not overwrite that of a newer check', async () => {
-  const answerOlderCheck = startCheck();
+  const resolveOlderCheck = startCheck();
   await startCheck()(PRO_AI_RESULT);
 
-  await answerOlderCheck(NO_SUBSCRIPTION);
+  await resolveOlderCheck(NO_SUBSCRIPTION);
 
   expect(getState().entitlement.tier).toBe('proAI');
 });
 
 test('a check in flight does not overwrite a purchase', async () => {
-  const answerCheck = startCheck();
+  const resolveCheck = startCheck();
   getState().applyStoreResult(PRO_AI_RESULT);
 
-  await answerCheck(NO_SUBSCRIPTION);
+  await resolveCheck(NO_SUBSCRIPTION);
 
   expect(getState().entitlement.tier).toBe('proAI');
 });

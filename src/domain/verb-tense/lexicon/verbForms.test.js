@@ -6,7 +6,7 @@ import {
   lookUpVerb,
 } from './verbForms.js';
 
-test.each([
+const CONJUGATIONS = [
   ['work', 'works', 'worked', 'worked', 'working'],
   ['study', 'studies', 'studied', 'studied', 'studying'],
   ['plan', 'plans', 'planned', 'planned', 'planning'],
@@ -19,12 +19,23 @@ test.each([
   ['onboard', 'onboards', 'onboarded', 'onboarded', 'onboarding'],
   ['go', 'goes', 'went', 'gone', 'going'],
   ['begin', 'begins', 'began', 'begun', 'beginning'],
-])('derives and recognises the forms of %s', (lemma, ...expectedForms) => {
-  const forms = [getThirdPersonForm, getPastForm, getParticiple, getGerund].map(
-    getForm => getForm(lemma),
-  );
+];
 
-  expect(forms).toEqual(expectedForms);
+test.each(CONJUGATIONS)(
+  'derives the forms of %s',
+  (lemma, ...expectedForms) => {
+    const forms = [
+      getThirdPersonForm,
+      getPastForm,
+      getParticiple,
+      getGerund,
+    ].map(getForm => getForm(lemma));
+
+    expect(forms).toEqual(expectedForms);
+  },
+);
+
+test.each(CONJUGATIONS)('recognises the forms of %s', (lemma, ...forms) => {
   expect(forms.map(form => lookUpVerb(form).lemma)).toEqual(
     forms.map(() => lemma),
   );

@@ -129,7 +129,7 @@ test('the twelfth turn finishes the session and the bonus', async () => {
   );
 });
 
-test('ending without a learner turn asks the server to give the chat back', async () => {
+test('ending without a learner turn asks the server to refund the chat', async () => {
   const {coachClient, controller} = await startChat();
   const onEnded = jest.fn();
 
