@@ -8,32 +8,37 @@ function getSearchKey(text) {
     .replace(/(\w)-/g, '$1 ');
 }
 
-const getIndexEntry = memoizeByObject(word => ({
-  word,
+// Computed at the first search, so that opening My Words does not wait for them.
+const getSearchKeys = memoizeByObject(word => ({
   textKey: getSearchKey(word.text),
   synonymKey: getSearchKey(word.synonym),
 }));
 
 function compareEntries(left, right) {
-  return left.textKey < right.textKey ? -1 : +(left.textKey > right.textKey);
+  return left.sortKey < right.sortKey ? -1 : +(left.sortKey > right.sortKey);
 }
 
 /** Groups words by field, in the order of fields and alphabetically within each. */
 export function buildWordIndex(fields, words) {
   return fields.map(field => ({
     field,
-    entries: words
+    words: words
       .filter(word => word.fieldId === field.id)
-      .map(getIndexEntry)
-      .sort(compareEntries),
+      .map(word => ({word, sortKey: word.text.toLowerCase()}))
+      .sort(compareEntries)
+      .map(entry => entry.word),
   }));
 }
 
-function findMatches(entries, queryKey) {
+function findMatches(words, queryKey) {
+  if (queryKey === '') {
+    return words;
+  }
   const prefixMatches = [];
   const infixMatches = [];
   const synonymMatches = [];
-  for (const {word, textKey, synonymKey} of entries) {
+  for (const word of words) {
+    const {textKey, synonymKey} = getSearchKeys(word);
     const offset = textKey.indexOf(queryKey);
     if (offset === 0) {
       prefixMatches.push(word);
@@ -53,6 +58,6 @@ function findMatches(entries, queryKey) {
 export function searchWords(wordIndex, query) {
   const queryKey = getSearchKey(query);
   return wordIndex
-    .map(({field, entries}) => ({field, words: findMatches(entries, queryKey)}))
+    .map(({field, words}) => ({field, words: findMatches(words, queryKey)}))
     .filter(({words}) => words.length > 0);
 }

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {ROUTES} from '../config/routeNames.js';
+import FocusedStoreProvider from './FocusedStoreProvider.js';
 import TabBar from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
@@ -37,8 +38,17 @@ const TAB_SCREENS = [
 
 const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
 
+const renderTabLayout = ({navigation, children}) => (
+  <FocusedStoreProvider navigation={navigation}>
+    {children}
+  </FocusedStoreProvider>
+);
+
 const TabNavigator = () => (
-  <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+  <Tabs.Navigator
+    tabBar={renderTabBar}
+    screenLayout={renderTabLayout}
+    screenOptions={SCREEN_OPTIONS}>
     {TAB_SCREENS.map(screenProps => (
       <Tabs.Screen key={screenProps.name} {...screenProps} />
     ))}

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {getStreak} from '../domain/streak.js';
-import {getDailyActivities} from './slices/activitySlice.js';
+import {getStreakActivities} from './slices/activitySlice.js';
 import {useAppStore} from './StoreContext.js';
 import {useTodayDate} from './useTodayDate.js';
 
@@ -8,7 +8,7 @@ export function useStreak() {
   const activityByMonth = useAppStore(state => state.activityByMonth);
   const todayDate = useTodayDate();
   return useMemo(
-    () => getStreak(getDailyActivities(activityByMonth), todayDate),
+    () => getStreak(getStreakActivities(activityByMonth, todayDate), todayDate),
     [activityByMonth, todayDate],
   );
 }

@@ -18,6 +18,9 @@ import SessionRow from './SessionRow.js';
 import TenseChips from './TenseChips.js';
 import TenseReminder from './TenseReminder.js';
 
+// The prompt fills most of the first frame.
+const INITIAL_ROW_COUNT = 3;
+
 const NoSessions = () => (
   <ListItem
     title="Your first minute starts here"
@@ -103,6 +106,7 @@ const FluencyLabScreen = ({navigation, route}) => {
           )}
           ListHeaderComponent={listHeader}
           ListEmptyComponent={NoSessions}
+          initialNumToRender={INITIAL_ROW_COUNT}
           contentContainerStyle={styles.content}
         />
       </ScreenFrame>

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
@@ -88,4 +89,4 @@ const useStyles = createStylesHook(colors =>
   }),
 );
 
-export default HomeHeader;
+export default memo(HomeHeader);

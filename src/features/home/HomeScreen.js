@@ -1,17 +1,16 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import FieldSheet from './FieldSheet.js';
 import HomeHeader from './HomeHeader.js';
 import LevelList from './LevelList.js';
-import NextLessonCard from './NextLessonCard.js';
 import {useLessonOpener} from './useLessonOpener.js';
 
 const HomeScreen = () => {
   const fieldId = useAppStore(state => state.settings.currentFieldId);
   const [isFieldSheetOpen, setIsFieldSheetOpen] = useState(false);
   const {openLesson, lessonMenu} = useLessonOpener();
-  const openFieldSheet = () => setIsFieldSheetOpen(true);
+  const openFieldSheet = useCallback(() => setIsFieldSheetOpen(true), []);
 
   return (
     <ScreenFrame
@@ -20,13 +19,7 @@ const HomeScreen = () => {
         key={fieldId}
         fieldId={fieldId}
         onLessonPress={openLesson}
-        header={
-          <NextLessonCard
-            fieldId={fieldId}
-            onLessonPress={openLesson}
-            onFieldPress={openFieldSheet}
-          />
-        }
+        onFieldPress={openFieldSheet}
       />
       {isFieldSheetOpen && (
         <FieldSheet onClose={() => setIsFieldSheetOpen(false)} />

@@ -1,10 +1,11 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {memo, useCallback, useRef, useState} from 'react';
 import {FlatList, useWindowDimensions} from 'react-native';
 import {createStore} from 'zustand';
 import {LEVELS} from '../../course/index.js';
 import LevelChips from './LevelChips.js';
 import LevelSection from './LevelSection.js';
+import NextLessonCard from './NextLessonCard.js';
 
 const CHIPS_ROW = 'levelChips';
 const ROWS = [CHIPS_ROW, ...LEVELS];
@@ -15,8 +16,8 @@ const HEADER_HEIGHT = 420;
 const MIN_LEVEL_HEIGHT = 470;
 const SCROLL_RETRY_DELAY_MS = 100;
 
-/** A field's six levels below header, with sticky chips that jump to a level. */
-const LevelList = ({fieldId, header, onLessonPress}) => {
+/** A field's six levels below its next lesson, with sticky chips that jump to a level. */
+const LevelList = ({fieldId, onLessonPress, onFieldPress}) => {
   const listRef = useRef(null);
   const chipsHeightRef = useRef(0);
   // Kept outside React state, so that scrolling re-renders the chips alone.
@@ -71,7 +72,13 @@ const LevelList = ({fieldId, header, onLessonPress}) => {
       data={ROWS}
       keyExtractor={row => row}
       renderItem={renderRow}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <NextLessonCard
+          fieldId={fieldId}
+          onLessonPress={onLessonPress}
+          onFieldPress={onFieldPress}
+        />
+      }
       stickyHeaderIndices={STICKY_INDEXES}
       removeClippedSubviews={false}
       initialNumToRender={initialRowCount}
@@ -83,4 +90,4 @@ const LevelList = ({fieldId, header, onLessonPress}) => {
   );
 };
 
-export default LevelList;
+export default memo(LevelList);

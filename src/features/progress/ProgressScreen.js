@@ -2,6 +2,7 @@ import AppText from '../../components/AppText.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import StatTile from '../../components/StatTile.js';
+import {useIsPastFirstFrame} from '../../components/useIsPastFirstFrame.js';
 import {getLesson} from '../../course/index.js';
 import {
   summarizeLessons,
@@ -14,6 +15,8 @@ import GoalCalendar from './GoalCalendar.js';
 import LegibilityCard from './LegibilityCard.js';
 
 const ProgressScreen = () => {
+  // The achievements and the chart library follow the top of the screen.
+  const isPastFirstFrame = useIsPastFirstFrame();
   const streak = useStreak();
   const wordCount = useAppStore(
     state => summarizeWords(state.wordsByLessonId, getLesson).wordCount,
@@ -50,8 +53,12 @@ const ProgressScreen = () => {
         />
       </Row>
       <GoalCalendar />
-      <AchievementGrid />
-      <LegibilityCard />
+      {isPastFirstFrame && (
+        <>
+          <AchievementGrid />
+          <LegibilityCard />
+        </>
+      )}
     </Screen>
   );
 };

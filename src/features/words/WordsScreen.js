@@ -6,6 +6,7 @@ import ScreenBody from '../../components/ScreenBody.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import SearchField from '../../components/SearchField.js';
 import {useAnnouncement} from '../../components/useAnnouncement.js';
+import {useIsPastFirstFrame} from '../../components/useIsPastFirstFrame.js';
 import {ROUTES} from '../../config/routeNames.js';
 import {getFields} from '../../course/index.js';
 import {formatCount} from '../../domain/text/formatText.js';
@@ -15,6 +16,8 @@ import {getUnlockedWords} from './unlockedWords.js';
 import WordList from './WordList.js';
 
 const WordsScreen = ({navigation}) => {
+  // The tab answers the tap with its header, and the rows follow.
+  const isPastFirstFrame = useIsPastFirstFrame();
   const wordsByLessonId = useAppStore(state => state.wordsByLessonId);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query).trim();
@@ -77,7 +80,7 @@ const WordsScreen = ({navigation}) => {
 
   return (
     <ScreenFrame header={header}>
-      {matchCount > 0 ? (
+      {matchCount > 0 && isPastFirstFrame && (
         // The key returns a scrolled list to the top when a search starts or ends.
         <WordList
           key={isSearching ? 'matches' : 'all'}
@@ -85,8 +88,14 @@ const WordsScreen = ({navigation}) => {
           records={records}
           isSearching={isSearching}
         />
-      ) : (
-        <ScreenBody isCentered={!hasWords}>{emptyState}</ScreenBody>
+      )}
+      {matchCount === 0 && (
+        <ScreenBody
+          isCentered={!hasWords}
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="on-drag">
+          {emptyState}
+        </ScreenBody>
       )}
     </ScreenFrame>
   );

@@ -5,8 +5,20 @@ export function selectDailyActivity(state, date) {
   return state.activityByMonth[getMonthKey(date)]?.[date];
 }
 
-export function getDailyActivities(activityByMonth) {
-  return Object.values(activityByMonth).flatMap(Object.values);
+/**
+ * Returns the activities that the current streak can include. It cannot reach
+ * beyond an earlier month whose first day has no met goal.
+ */
+export function getStreakActivities(activityByMonth, todayDate) {
+  const currentMonth = getMonthKey(todayDate);
+  const months = Object.keys(activityByMonth).sort();
+  const firstMonthIndex = months.findLastIndex(
+    month =>
+      month < currentMonth && !activityByMonth[month][`${month}-01`]?.goalMet,
+  );
+  return months
+    .slice(Math.max(0, firstMonthIndex))
+    .flatMap(month => Object.values(activityByMonth[month]));
 }
 
 export function createActivitySlice(set, get) {

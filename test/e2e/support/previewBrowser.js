@@ -9,7 +9,7 @@ const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../../dev/build');
 const LOAD_TIMEOUT_MS = 180 * 1000;
 const ACTION_TIMEOUT_MS = 30 * 1000;
 
-export const DEVICES = {
+const DEVICES = {
   small: {width: 320, height: 568, insets: {top: 20, bottom: 0}},
   phone: {width: 390, height: 844, insets: {top: 44, bottom: 20}},
   tablet: {width: 820, height: 1180, insets: {top: 24, bottom: 20}},

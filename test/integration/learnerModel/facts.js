@@ -1,5 +1,4 @@
 import {getLearnerTurns} from '../../../src/domain/coachSession.js';
-import {getDailyActivities} from '../../../src/store/slices/activitySlice.js';
 import {getFluencySessions} from '../../../src/store/slices/fluencySlice.js';
 
 /**
@@ -36,12 +35,12 @@ export function readFacts(state) {
         {texts: getLearnerTurns(turns).map(turn => turn.text), score},
       ],
     ),
-    ...getDailyActivities(state.activityByMonth).map(
-      ({date, minutes, goalMet}) => [
+    ...Object.values(state.activityByMonth)
+      .flatMap(Object.values)
+      .map(({date, minutes, goalMet}) => [
         `activity:${date}`,
         {seconds: Math.round(minutes * 60), goalMet},
-      ],
-    ),
+      ]),
   ]);
 }
 
