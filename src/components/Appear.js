@@ -1,23 +1,27 @@
-import Animated, {useReducedMotion} from 'react-native-reanimated';
+import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 import {durations} from '../theme/index.js';
 
-const START_TRANSFORMS = {
-  bottom: [{translateY: 24}],
-  right: [{translateX: 24}],
-  center: [{scale: 0.6}],
+const createAnimation = startTransform => ({
+  animationName: css.keyframes({
+    from: {opacity: 0, transform: [startTransform]},
+  }),
+  animationDuration: durations.normal,
+  animationTimingFunction: 'ease-out',
+});
+
+// Created once, because inline keyframes are processed again at every render.
+const ANIMATIONS = {
+  bottom: createAnimation({translateY: 24}),
+  right: createAnimation({translateX: 24}),
+  center: createAnimation({scale: 0.6}),
 };
 
 /** Fades its children in on mount, from "bottom", "right" or "center". */
 const Appear = ({from = 'bottom', style, ...viewProps}) => {
   const isMotionReduced = useReducedMotion();
-  const animation = {
-    animationName: {from: {opacity: 0, transform: START_TRANSFORMS[from]}},
-    animationDuration: durations.normal,
-    animationTimingFunction: 'ease-out',
-  };
   return (
     <Animated.View
-      style={[!isMotionReduced && animation, style]}
+      style={[!isMotionReduced && ANIMATIONS[from], style]}
       {...viewProps}
     />
   );

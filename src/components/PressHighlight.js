@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, {css} from 'react-native-reanimated';
 import {durations, spacing, useColors} from '../theme/index.js';
 
 const FADE_IN = {
-  animationName: {from: {opacity: 0.4}},
+  animationName: css.keyframes({from: {opacity: 0.4}}),
   animationDuration: durations.fast,
 };
 

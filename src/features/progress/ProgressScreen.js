@@ -15,7 +15,7 @@ import GoalCalendar from './GoalCalendar.js';
 import LegibilityCard from './LegibilityCard.js';
 
 const ProgressScreen = () => {
-  // The achievements and the chart library follow the top of the screen.
+  // The tab answers the tap with its figures; the cards and the chart library follow.
   const isPastFirstFrame = useIsPastFirstFrame();
   const streak = useStreak();
   const wordCount = useAppStore(
@@ -52,9 +52,9 @@ const ProgressScreen = () => {
           label={lessonCount === 1 ? 'lesson' : 'lessons'}
         />
       </Row>
-      <GoalCalendar />
       {isPastFirstFrame && (
         <>
+          <GoalCalendar />
           <AchievementGrid />
           <LegibilityCard />
         </>
