@@ -2,6 +2,7 @@ import {loadAsync as loadFonts} from 'expo-font';
 import {Dimensions} from 'react-native';
 import {createFakeHandwriting} from '../test/fakes/FakeHandwriting.js';
 import {BROWSER_FONTS} from './browserFonts.js';
+import {emulateFontScale} from './browserFontScale.js';
 import {useDevStore} from './devStore.js';
 import {createFakeMicrophone} from './FakeMicrophone.js';
 import {createFakeSpeechRecognizer} from './FakeSpeechRecognizer.js';
@@ -50,6 +51,9 @@ export async function prepareBrowserPreview(services) {
     areToolsHidden: query.tools === 'hidden',
   });
   await loadFonts(BROWSER_FONTS);
+  if (query.fontScale) {
+    emulateFontScale(Number(query.fontScale));
+  }
   if (query.scenario) {
     await applyScenario(services, query);
     // A reload then continues from the stored records.

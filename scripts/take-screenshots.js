@@ -1,5 +1,5 @@
 // Captures every scene, and fails if axe-core finds a serious violation in one.
-// Usage: take-screenshots.js [--devices small,phone] [--themes light,dark] [namePattern]
+// Usage: take-screenshots.js [--devices small,phone] [--themes light,dark] [--font-scale 2] [namePattern]
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import pLimit from 'p-limit';
@@ -16,10 +16,13 @@ const {values: options, positionals} = parseArgs({
   options: {
     devices: {type: 'string', default: 'small,phone,tablet'},
     themes: {type: 'string', default: 'light,dark'},
+    'font-scale': {type: 'string'},
     jobs: {type: 'string', default: '2'},
   },
 });
 
+const fontScale = options['font-scale'];
+const directorySuffix = fontScale ? `-${fontScale}x` : '';
 const namePattern = new RegExp(positionals[0] ?? '');
 const scenes = (await loadScenes()).filter(scene =>
   namePattern.test(scene.name),
@@ -31,6 +34,7 @@ async function captureScene(scene, device) {
   const {page, consoleErrors} = await openScene(previewBrowser, scene, {
     device,
     coachUrl: coachServer.url,
+    fontScale,
   });
   for (const colorScheme of options.themes.split(',')) {
     await page.emulateMedia({colorScheme});
@@ -38,7 +42,7 @@ async function captureScene(scene, device) {
     await page.screenshot({
       path: path.join(
         OUTPUT_DIRECTORY,
-        `${device}-${colorScheme}`,
+        `${device}-${colorScheme}${directorySuffix}`,
         `${scene.name}.png`,
       ),
     });

@@ -2,6 +2,13 @@ import {StyleSheet, Text} from 'react-native';
 import {typography, useColors} from '../theme/index.js';
 
 const MAX_FONT_SCALE = 2;
+// As in both systems' own type, the largest styles grow less, so that words stay whole.
+const LARGE_STYLE_FONT_SCALES = {
+  display: 1.3,
+  title: 1.4,
+  cardTitle: 1.5,
+  heading: 1.7,
+};
 
 const DEFAULT_COLORS = {
   body: 'textBody',
@@ -22,7 +29,7 @@ const AppText = ({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={LARGE_STYLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         styles.text,
         typography[variant],

@@ -21,10 +21,10 @@ export async function loadScenes() {
 export async function openScene(
   previewBrowser,
   scene,
-  {coachUrl, ...pageOptions},
+  {coachUrl, fontScale, ...pageOptions},
 ) {
   const openedPage = await previewBrowser.openPage({
-    query: {coachUrl, ...scene.query},
+    query: {coachUrl, ...(fontScale && {fontScale}), ...scene.query},
     ...pageOptions,
   });
   const {page} = openedPage;
