@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import Tag from '../../components/Tag.js';
 import {formatCount} from '../../domain/text/formatText.js';
 import {radii, spacing} from '../../theme/index.js';
+import {MAX_HEADER_FONT_SCALE} from './headerFontScale.js';
 
 /** count is the chats or the minutes that remain, according to mode. */
 const AllowanceTag = ({mode, count, ...tagProps}) => (
@@ -10,6 +11,7 @@ const AllowanceTag = ({mode, count, ...tagProps}) => (
     label={`${mode === 'chat' ? formatCount(count, 'chat') : `${count} min`} left`}
     background="surface"
     color="textBody"
+    maxFontScale={MAX_HEADER_FONT_SCALE}
     style={styles.tag}
     {...tagProps}
   />

@@ -11,6 +11,7 @@ import {isCallLive} from '../../domain/coachCall.js';
 import {hasLearnerTurn} from '../../domain/coachSession.js';
 import CallFooter from './call/CallFooter.js';
 import CallHeader from './call/CallHeader.js';
+import CallProblemNotice from './call/CallProblemNotice.js';
 import CallStage from './call/CallStage.js';
 import HangUpSheet from './call/HangUpSheet.js';
 import {useCallController} from './call/useCallController.js';
@@ -74,9 +75,18 @@ const CallView = ({navigation, caseId}) => {
       <LiveTranscript
         turns={turns}
         characterName={coachCase.characterName}
+        notice={
+          call.problem && (
+            <CallProblemNotice
+              call={call}
+              session={session}
+              onRetry={controller.retryCall}
+            />
+          )
+        }
         isInverse
       />
-      <CallFooter call={call} session={session} controller={controller} />
+      <CallFooter call={call} controller={controller} />
       {sheetName === 'case' && (
         <CaseSheet coachCase={coachCase} turns={turns} onClose={closeSheet} />
       )}

@@ -13,10 +13,12 @@ import {ROUTES} from '../../config/routeNames.js';
 import {getCoachCase} from '../../course/index.js';
 import {getLearnerTurns, hasLearnerTurn} from '../../domain/coachSession.js';
 import {useServices} from '../../services/ServicesContext.js';
+import {useIsOnline} from '../../services/useIsOnline.js';
 import CaseSheet from './CaseSheet.js';
 import ChatFooter from './chat/ChatFooter.js';
 import ChatHeader from './chat/ChatHeader.js';
 import ChatIntro from './chat/ChatIntro.js';
+import ChatProblemNotice from './chat/ChatProblemNotice.js';
 import {isLearnerTurn} from './chat/createChatController.js';
 import UnsentMessageSheet from './chat/UnsentMessageSheet.js';
 import {useChatController} from './chat/useChatController.js';
@@ -43,6 +45,7 @@ const ChatView = ({navigation, session, controller}) => {
   const {characterName} = coachCase;
   const {bottom} = useSafeAreaInsets();
   const status = useStore(controller.statusStore);
+  const isOnline = useIsOnline();
   // {name: 'case' | 'unsentMessage' | 'report', text?}
   const [sheet, setSheet] = useState(null);
   const lastTurn = turns.at(-1);
@@ -63,6 +66,16 @@ const ChatView = ({navigation, session, controller}) => {
     ),
     [typingLabel],
   );
+
+  const hasProblem = endReason === null && (!isOnline || status.problem);
+  const notice = hasProblem ? (
+    <ChatProblemNotice
+      session={session}
+      problem={status.problem}
+      isOnline={isOnline}
+      onRetry={controller.retryRequest}
+    />
+  ) : null;
 
   const openSheet = useCallback(nextSheet => {
     Keyboard.dismiss();
@@ -111,12 +124,12 @@ const ChatView = ({navigation, session, controller}) => {
           turns={turns}
           characterName={characterName}
           header={intro}
-          footer={isTyping ? typingBubble : null}
+          typingBubble={isTyping ? typingBubble : null}
+          notice={notice}
           onReport={openReport}
         />
         <ChatFooter
           session={session}
-          problem={status.problem}
           controller={controller}
           onOpenResult={() => openRoute(ROUTES.coachResult)}
         />

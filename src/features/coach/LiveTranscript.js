@@ -1,15 +1,34 @@
 import {memo, useEffect, useRef} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {contentColumn, spacing} from '../../theme/index.js';
 import TurnBubble from './TurnBubble.js';
 
-/** header, the turns and footer. Inverted, so the newest turn stays visible on a resize. */
-const LiveTranscript = ({turns, header, footer, ...bubbleProps}) => {
+/**
+ * header, the turns, typingBubble and notice. Inverted, so the end stays visible
+ * on a resize. notice scrolls with the turns because it can exceed a small window.
+ */
+const LiveTranscript = ({
+  turns,
+  header,
+  typingBubble,
+  notice,
+  ...bubbleProps
+}) => {
   const listRef = useRef(null);
+  const hasNotice = Boolean(notice);
 
   useEffect(() => {
     listRef.current.scrollToOffset({offset: 0});
-  }, [turns.length]);
+  }, [turns.length, hasNotice]);
+
+  const footer = hasNotice ? (
+    <View style={styles.footer}>
+      {typingBubble}
+      {notice}
+    </View>
+  ) : (
+    typingBubble
+  );
 
   return (
     <FlatList
@@ -37,6 +56,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  footer: {gap: spacing.md},
   header: {flexGrow: 1, justifyContent: 'center'},
 });
 

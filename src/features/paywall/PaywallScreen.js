@@ -10,6 +10,8 @@ import {compareTiers} from '../../domain/access.js';
 import {useServices} from '../../services/ServicesContext.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import {useTier} from '../../store/useTier.js';
+import {useIsTextLarge} from '../../theme/index.js';
+import LegalLinks from './LegalLinks.js';
 import OffersUnavailable from './OffersUnavailable.js';
 import PlanPicker from './PlanPicker.js';
 import PurchaseFooter from './PurchaseFooter.js';
@@ -41,6 +43,7 @@ function findClosestOffer(offers, plan) {
 const PaywallScreen = ({route}) => {
   const {requiredTier = 'pro', destination} = route.params ?? {};
   const {isTablet} = useServices().device;
+  const isTextLarge = useIsTextLarge();
   const tier = useTier();
   const period = useAppStore(state => state.entitlement?.period);
   const [lowestTier, setLowestTier] = useState(tier);
@@ -108,8 +111,9 @@ const PaywallScreen = ({route}) => {
       offer={selectedOffer}
       currentTier={tier}
       isCurrent={selectedOffer === currentOffer}
-      billingActions={billingActions}
-    />
+      billingActions={billingActions}>
+      {!isTextLarge && <LegalLinks />}
+    </PurchaseFooter>
   );
 
   return (
@@ -122,7 +126,10 @@ const PaywallScreen = ({route}) => {
       {notice ? (
         <Notice {...notice} />
       ) : (
-        <AppText variant="title" role="heading" isCentered={isTablet}>
+        <AppText
+          variant={isTextLarge ? 'heading' : 'title'}
+          role="heading"
+          isCentered={isTablet}>
           {HEADLINES[requiredTier]}
         </AppText>
       )}
@@ -133,6 +140,7 @@ const PaywallScreen = ({route}) => {
         isDisabled={activeAction !== null}
         onChange={setSelectedPlan}
       />
+      {isTextLarge && <LegalLinks />}
     </Screen>
   );
 };

@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import ChoiceCard from '../../components/ChoiceCard.js';
-import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import Tag from '../../components/Tag.js';
 import {formatCount} from '../../domain/text/formatText.js';
 import {createStylesHook, radii, spacing} from '../../theme/index.js';
 import BenefitList from './BenefitList.js';
+import BenefitRow from './BenefitRow.js';
 import {TIER_NAMES, formatPrice, getBenefits} from './planText.js';
 
 const NO_COACH_TEXT = 'No AI coach';
@@ -50,12 +50,7 @@ const PlanCard = ({offer, isCurrent, ...choiceProps}) => {
         <View style={styles.priceSkeleton} />
       )}
       <BenefitList plan={offer} />
-      {lacksCoach && (
-        <Row gap="sm">
-          <Icon icon="x" color="textSecondary" size={20} />
-          <AppText color="textSecondary">{NO_COACH_TEXT}</AppText>
-        </Row>
-      )}
+      {lacksCoach && <BenefitRow text={NO_COACH_TEXT} isExcluded />}
     </ChoiceCard>
   );
 };

@@ -1,12 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Footer from '../../components/Footer.js';
-import Row from '../../components/Row.js';
-import {ROUTES} from '../../config/routeNames.js';
 import {compareTiers} from '../../domain/access.js';
-import {spacing} from '../../theme/index.js';
 import {TIER_NAMES, formatPrice} from './planText.js';
 
 const RENEWAL_TEXT = 'Renews until you cancel.';
@@ -39,12 +34,15 @@ function getPurchaseText(offer, currentTier, isCurrent) {
   };
 }
 
-const PurchaseFooter = ({offer, currentTier, isCurrent, billingActions}) => {
-  const navigation = useNavigation();
+const PurchaseFooter = ({
+  offer,
+  currentTier,
+  isCurrent,
+  billingActions,
+  children,
+}) => {
   const {activeAction, purchasePlan, manageSubscription} = billingActions;
   const {label, terms} = getPurchaseText(offer, currentTier, isCurrent);
-  const openDocument = documentId =>
-    navigation.navigate(ROUTES.legal, {documentId});
 
   return (
     <Footer>
@@ -57,24 +55,9 @@ const PurchaseFooter = ({offer, currentTier, isCurrent, billingActions}) => {
       <AppText variant="caption" isCentered>
         {terms}
       </AppText>
-      <Row style={styles.links}>
-        <Button
-          variant="link"
-          label="Terms"
-          onPress={() => openDocument('terms')}
-        />
-        <Button
-          variant="link"
-          label="Privacy"
-          onPress={() => openDocument('privacy')}
-        />
-      </Row>
+      {children}
     </Footer>
   );
 };
-
-const styles = StyleSheet.create({
-  links: {justifyContent: 'center', marginVertical: -spacing.md},
-});
 
 export default PurchaseFooter;

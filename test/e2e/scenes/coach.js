@@ -1,3 +1,4 @@
+import {MAX_CHAT_TURN_COUNT} from '../../../protocol/limits.js';
 import {
   CALL_QUERY,
   CHAT_QUERY,
@@ -9,7 +10,7 @@ import {
   startSession,
   waitForText,
 } from '../support/coachActions.js';
-import {enterText, pressButton} from '../support/pageActions.js';
+import {enterText, pressButton, pressControl} from '../support/pageActions.js';
 
 async function startChat(page) {
   await startSession(page);
@@ -35,6 +36,23 @@ async function sendWithFault(page, coachUrl, simulation) {
 async function playCall(page) {
   await startSession(page);
   await speakTurn(page);
+}
+
+async function openResult(page, heading) {
+  await playChat(page);
+  await pressButton(page, 'End');
+  await waitForText(page, heading);
+  await page.getByText(/^New achievement/).waitFor({state: 'detached'});
+}
+
+// The scripted model always reports goalReached.
+function overrideResult(page, coachUrl, resultFields) {
+  return page.route(`${coachUrl}/coach/chat`, async route => {
+    const response = await route.fetch();
+    const body = await response.json();
+    const json = 'score' in body ? {...body, ...resultFields} : body;
+    await route.fulfill({response, json});
+  });
 }
 
 const createChatScene = (name, prepare, query) => ({
@@ -81,6 +99,27 @@ export const scenes = [
     await sendWithFault(page, coachUrl, {isRefusing: true});
     await waitForText(page, 'Your coach can’t answer now');
   }),
+  createChatScene('chat-offline', async page => {
+    await playChat(page);
+    await enterText(page, 'Write your reply', 'We can find a cheap hotel.');
+    await page.evaluate(() =>
+      globalThis.devTools.devStore.setState({isOffline: true}),
+    );
+  }),
+  createChatScene('chat-long-name', startChat, {
+    lessonId: 'global-office-c2-4',
+  }),
+  createChatScene('chat-last-turn', async page => {
+    await startChat(page);
+    for (let turnIndex = 1; turnIndex < MAX_CHAT_TURN_COUNT; turnIndex += 1) {
+      await enterText(page, 'Write your reply', 'We can save money.');
+      await pressButton(page, 'Send');
+      await waitForText(page, `Turn ${turnIndex + 1} of 12`);
+    }
+    await enterText(page, 'Write your reply', 'Thank you.');
+    await pressButton(page, 'Send');
+    await waitForText(page, 'That was your last message.');
+  }),
   createChatScene('chat-case', async page => {
     await playChat(page);
     await pressButton(page, 'Show the case');
@@ -88,6 +127,12 @@ export const scenes = [
   createChatScene('chat-report', async page => {
     await startChat(page);
     await pressButton(page, 'Report this message');
+  }),
+  createChatScene('chat-report-sent', async page => {
+    await startChat(page);
+    await pressButton(page, 'Report this message');
+    await pressButton(page, 'Send report');
+    await waitForText(page, 'Thanks. We got your report.');
   }),
   createChatScene('chat-unsent', async page => {
     await startChat(page);
@@ -99,6 +144,21 @@ export const scenes = [
     await startSession(page);
   }),
   createCallScene('call', playCall),
+  createCallScene('call-auto-turn', async page => {
+    await startSession(page);
+    await waitForText(page, 'Your turn');
+    await pressControl(page, 'switch', 'Auto-turn');
+  }),
+  createCallScene('call-no-speech', async page => {
+    await startSession(page);
+    await waitForText(page, 'Your turn');
+    await pressButton(page, 'Hold to talk');
+    await waitForText(page, 'Hold the button while you speak.');
+  }),
+  createCallScene('call-case', async page => {
+    await startSession(page);
+    await pressButton(page, 'Show the case');
+  }),
   createCallScene('call-last-minute', async (page, {coachUrl}) => {
     await setDevServerState(page, coachUrl, 'usage', {minutesUsed: 59});
     await playCall(page);
@@ -122,10 +182,10 @@ export const scenes = [
     await pressButton(page, 'End');
     await waitForText(page, 'No score yet');
   }),
-  createChatScene('result', async page => {
-    await playChat(page);
-    await pressButton(page, 'End');
-    await waitForText(page, 'You reached your goal');
+  createChatScene('result', page => openResult(page, 'You reached your goal')),
+  createChatScene('result-goal-missed', async (page, {coachUrl}) => {
+    await overrideResult(page, coachUrl, {score: 54, goalReached: false});
+    await openResult(page, 'Good practice');
   }),
   createChatScene('result-no-corrections', async page => {
     await startChat(page);

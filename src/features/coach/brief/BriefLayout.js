@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Appear from '../../../components/Appear.js';
 import AppText from '../../../components/AppText.js';
@@ -5,25 +6,55 @@ import BackHeader from '../../../components/BackHeader.js';
 import Card from '../../../components/Card.js';
 import Footer from '../../../components/Footer.js';
 import Screen from '../../../components/Screen.js';
-import {spacing} from '../../../theme/index.js';
+import {spacing, useIsTextLarge} from '../../../theme/index.js';
 import CaseDetails from '../CaseDetails.js';
 import CharacterPortrait from '../CharacterPortrait.js';
 
 const MODE_NAMES = {chat: 'Chat', call: 'Call'};
 const MIN_HEIGHT_FOR_LARGE_PORTRAIT = 700;
 
-/** The character, then lead, the case and children. */
-const BriefLayout = ({coachCase, turns, tag, lead, footer, children}) => {
-  const {height} = useWindowDimensions();
+/**
+ * The character, then lead, the case and children. notice and footnote sit above
+ * actions; with large text they scroll, at the start and the end of the content.
+ */
+const BriefLayout = ({
+  coachCase,
+  turns,
+  tag,
+  lead,
+  notice,
+  footnote,
+  actions,
+  children,
+}) => {
+  const {height, fontScale} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
+  const scrollRef = useRef(null);
+  const hasScrollingNotice = isTextLarge && Boolean(notice);
+
+  useEffect(() => {
+    if (hasScrollingNotice) {
+      scrollRef.current.scrollTo({y: 0});
+    }
+  }, [hasScrollingNotice]);
+
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<BackHeader isClose>{tag}</BackHeader>}
-      footer={<Footer>{footer}</Footer>}>
+      footer={
+        <Footer>
+          {!isTextLarge && notice}
+          {!isTextLarge && footnote}
+          {actions}
+        </Footer>
+      }>
+      {isTextLarge && notice}
       <View style={styles.character}>
         <Appear from="center" style={styles.portrait}>
           <CharacterPortrait
             coachCase={coachCase}
-            size={height < MIN_HEIGHT_FOR_LARGE_PORTRAIT ? 64 : 104}
+            size={height / fontScale < MIN_HEIGHT_FOR_LARGE_PORTRAIT ? 64 : 104}
           />
         </Appear>
         <AppText variant="title" role="heading" isCentered>
@@ -38,6 +69,7 @@ const BriefLayout = ({coachCase, turns, tag, lead, footer, children}) => {
         <CaseDetails coachCase={coachCase} turns={turns} />
       </Card>
       {children}
+      {isTextLarge && footnote}
     </Screen>
   );
 };

@@ -109,16 +109,21 @@ const CaseBrief = ({coachCase, session, wasCallSilent}) => {
       turns={session?.turns}
       tag={usage && <AllowanceTag mode={mode} count={remainingCount} />}
       lead={statusNotice && <Notice {...statusNotice} />}
-      footer={
+      notice={
+        problem && (
+          <ProblemNotice problem={problem} mode={mode} onRetry={fetchUsage} />
+        )
+      }
+      footnote={
+        !problem &&
+        !canEnd && (
+          <AppText variant="caption" isCentered>
+            {getStartHint(coachCase)}
+          </AppText>
+        )
+      }
+      actions={
         <>
-          {problem && (
-            <ProblemNotice problem={problem} mode={mode} onRetry={fetchUsage} />
-          )}
-          {!problem && !canEnd && (
-            <AppText variant="caption" isCentered>
-              {getStartHint(coachCase)}
-            </AppText>
-          )}
           {!blockingProblem && canEnd && (
             <Button
               label="End and get my score"

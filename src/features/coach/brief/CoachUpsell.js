@@ -6,6 +6,7 @@ import Card from '../../../components/Card.js';
 import Tag from '../../../components/Tag.js';
 import {ROUTES} from '../../../config/routeNames.js';
 import {createStylesHook} from '../../../theme/index.js';
+import {MAX_HEADER_FONT_SCALE} from '../headerFontScale.js';
 import BriefLayout from './BriefLayout.js';
 import FeatureRow from './FeatureRow.js';
 
@@ -32,6 +33,7 @@ const CoachUpsell = ({coachCase}) => {
           label="Pro + AI"
           background="accent"
           color="onPrimary"
+          maxFontScale={MAX_HEADER_FONT_SCALE}
         />
       }
       lead={
@@ -44,18 +46,18 @@ const CoachUpsell = ({coachCase}) => {
           ))}
         </Card>
       }
-      footer={
-        <>
-          <AppText variant="caption" isCentered>
-            You don’t need this bonus to finish the lesson.
-          </AppText>
-          <Button
-            label="Get Pro + AI"
-            onPress={() =>
-              navigation.navigate(ROUTES.paywall, {requiredTier: 'proAI'})
-            }
-          />
-        </>
+      footnote={
+        <AppText variant="caption" isCentered>
+          You don’t need this bonus to finish the lesson.
+        </AppText>
+      }
+      actions={
+        <Button
+          label="Get Pro + AI"
+          onPress={() =>
+            navigation.navigate(ROUTES.paywall, {requiredTier: 'proAI'})
+          }
+        />
       }
     />
   );

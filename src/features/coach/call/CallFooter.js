@@ -6,9 +6,7 @@ import Footer from '../../../components/Footer.js';
 import Row from '../../../components/Row.js';
 import {useAnnouncement} from '../../../components/useAnnouncement.js';
 import {useIsOnline} from '../../../services/useIsOnline.js';
-import {spacing} from '../../../theme/index.js';
-import {getRetryMessage} from '../getRetryMessage.js';
-import ProblemNotice, {OFFLINE_PROBLEM} from '../ProblemNotice.js';
+import {spacing, useIsTextLarge} from '../../../theme/index.js';
 import CallControls from './CallControls.js';
 
 function getHintText({hint, turnMode}) {
@@ -23,23 +21,16 @@ function getHintText({hint, turnMode}) {
   return null;
 }
 
-const CallFooter = ({call, session, controller}) => {
+const CallFooter = ({call, controller}) => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isTextLarge = useIsTextLarge();
   const hintText = getHintText(call);
   useAnnouncement(call.phase === 'recording' ? null : hintText);
 
   if (call.phase === 'failed') {
-    const retryProps = session.state === 'failed' && {
-      message: getRetryMessage(session, 'call'),
-    };
     return (
-      <Footer background="surfaceInverse" style={styles.failure}>
-        <ProblemNotice
-          problem={isOnline ? call.problem : OFFLINE_PROBLEM}
-          mode="call"
-          {...retryProps}
-        />
+      <Footer background="surfaceInverse">
         <Row>
           <Button
             label="Close"
@@ -49,7 +40,7 @@ const CallFooter = ({call, session, controller}) => {
           />
           <Button
             label="Retry"
-            icon="phone"
+            icon={isTextLarge ? undefined : 'phone'}
             isDisabled={!isOnline}
             onPress={controller.retryCall}
             style={styles.button}
@@ -60,10 +51,7 @@ const CallFooter = ({call, session, controller}) => {
   }
 
   return (
-    <Footer background="surfaceInverse">
-      {call.problem && (
-        <ProblemNotice problem={call.problem} onRetry={controller.retryCall} />
-      )}
+    <Footer background="surfaceInverse" style={styles.live}>
       {hintText && (
         <AppText variant="label" color="accent" isCentered>
           {hintText}
@@ -75,7 +63,8 @@ const CallFooter = ({call, session, controller}) => {
 };
 
 const styles = StyleSheet.create({
-  failure: {gap: spacing.md},
+  // The narrow margin keeps each control's label on one line at large font scales.
+  live: {paddingHorizontal: spacing.sm},
   button: {flex: 1},
 });
 

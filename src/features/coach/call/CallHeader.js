@@ -4,6 +4,7 @@ import IconButton from '../../../components/IconButton.js';
 import Row from '../../../components/Row.js';
 import {useAnnouncement} from '../../../components/useAnnouncement.js';
 import AllowanceTag from '../AllowanceTag.js';
+import {MAX_HEADER_FONT_SCALE} from '../headerFontScale.js';
 
 function formatDuration(seconds) {
   return [Math.floor(seconds / 60), seconds % 60]
@@ -23,7 +24,11 @@ const CallHeader = ({usage, onOpenCase}) => {
         color="onInverse"
         onPress={onOpenCase}
       />
-      <AppText variant="bodyBold" color="onInverse" style={styles.duration}>
+      <AppText
+        variant="bodyBold"
+        color="onInverse"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.duration}>
         {usage && formatDuration(usage.secondsUsed)}
       </AppText>
       {usage && (
@@ -44,7 +49,7 @@ const CallHeader = ({usage, onOpenCase}) => {
 };
 
 const styles = StyleSheet.create({
-  duration: {flex: 1, fontVariant: ['tabular-nums']},
+  duration: {flexGrow: 1, flexShrink: 0, fontVariant: ['tabular-nums']},
 });
 
 export default CallHeader;

@@ -11,6 +11,7 @@ import {
   durations,
   getTileShape,
   spacing,
+  useIsTextLarge,
 } from '../../../theme/index.js';
 import CharacterPortrait from '../CharacterPortrait.js';
 
@@ -45,6 +46,7 @@ const createSpeakingAnimation = () =>
 const CallStage = ({coachCase, phase, level}) => {
   const styles = useStyles();
   const {height, fontScale} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   // An announcement would talk over the character or into the microphone.
   const isAudioActive = phase === 'speaking' || phase === 'recording';
   useAnnouncement(isAudioActive ? null : STATUS_TEXTS[phase]);
@@ -54,16 +56,25 @@ const CallStage = ({coachCase, phase, level}) => {
   }, [level, phase]);
 
   if (height / fontScale < MIN_HEIGHT_FOR_FULL_STAGE) {
+    const status = (
+      <AppText color="onInverseSecondary">{STATUS_TEXTS[phase]}</AppText>
+    );
     return (
-      <Row style={styles.compactStage}>
-        <CharacterPortrait coachCase={coachCase} size={64} />
-        <View style={styles.compactTexts}>
-          <AppText variant="heading" role="heading" color="onInverse">
-            {coachCase.characterName}
-          </AppText>
-          <AppText color="onInverseSecondary">{STATUS_TEXTS[phase]}</AppText>
-        </View>
-      </Row>
+      <View style={styles.compactStage}>
+        <Row>
+          <CharacterPortrait
+            coachCase={coachCase}
+            size={isTextLarge ? 44 : 64}
+          />
+          <View style={styles.compactTexts}>
+            <AppText variant="heading" role="heading" color="onInverse">
+              {coachCase.characterName}
+            </AppText>
+            {!isTextLarge && status}
+          </View>
+        </Row>
+        {isTextLarge && status}
+      </View>
     );
   }
 

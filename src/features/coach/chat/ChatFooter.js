@@ -7,12 +7,10 @@ import {
 } from '../../../domain/coachSession.js';
 import {useIsOnline} from '../../../services/useIsOnline.js';
 import {useAppStore} from '../../../store/StoreContext.js';
-import {getRetryMessage} from '../getRetryMessage.js';
-import ProblemNotice, {OFFLINE_PROBLEM} from '../ProblemNotice.js';
 import ChatComposer from './ChatComposer.js';
 import {isLearnerTurn} from './createChatController.js';
 
-const ChatFooter = ({session, problem, controller, onOpenResult}) => {
+const ChatFooter = ({session, controller, onOpenResult}) => {
   const isOnline = useIsOnline();
   const setCoachDraft = useAppStore(state => state.setCoachDraft);
 
@@ -27,20 +25,8 @@ const ChatFooter = ({session, problem, controller, onOpenResult}) => {
     );
   }
 
-  const retryProps = session.state === 'failed' && {
-    message: getRetryMessage(session, 'chat'),
-  };
   return (
     <Footer>
-      {!isOnline && <ProblemNotice problem={OFFLINE_PROBLEM} />}
-      {isOnline && problem && session.endReason === null && (
-        <ProblemNotice
-          problem={problem}
-          mode="chat"
-          onRetry={controller.retryRequest}
-          {...retryProps}
-        />
-      )}
       {getRemainingTurnCount(session.turns) > 0 && (
         <ChatComposer
           text={session.draftText}

@@ -4,16 +4,47 @@ import AppText from '../../../components/AppText.js';
 import Chip from '../../../components/Chip.js';
 import IconButton from '../../../components/IconButton.js';
 import Row from '../../../components/Row.js';
-import {SCREEN_MARGIN, spacing} from '../../../theme/index.js';
+import {
+  SCREEN_MARGIN,
+  spacing,
+  typography,
+  useIsTextLarge,
+} from '../../../theme/index.js';
 import CharacterPortrait from '../CharacterPortrait.js';
+import {MAX_HEADER_FONT_SCALE} from '../headerFontScale.js';
 import TargetWords from '../TargetWords.js';
 
 const MIN_WIDTH_FOR_PORTRAIT = 360;
+
+/** Shows aiRole only where it fits beside characterName: a wrapped line is clipped. */
+const Title = ({characterName, aiRole}) => {
+  const {fontScale} = useWindowDimensions();
+  const height =
+    typography.bodyBold.lineHeight * Math.min(fontScale, MAX_HEADER_FONT_SCALE);
+  const textProps = {
+    variant: 'bodyBold',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
+  };
+  return (
+    <Row
+      accessible
+      role="heading"
+      gap="xs"
+      isWrapped
+      style={[styles.title, {height}]}>
+      <AppText {...textProps}>{characterName}</AppText>
+      <AppText {...textProps}>· your {aiRole}</AppText>
+    </Row>
+  );
+};
 
 /** Without onEnd the chat is over, and End is hidden. */
 const ChatHeader = ({coachCase, turns, statusText, onOpenCase, onEnd}) => {
   const navigation = useNavigation();
   const {width, fontScale} = useWindowDimensions();
+  // With large text the transcript needs the height, and CaseSheet has the target words.
+  const hasTargetWords = !useIsTextLarge();
   return (
     <>
       <Row gap="sm">
@@ -29,26 +60,39 @@ const ChatHeader = ({coachCase, turns, statusText, onOpenCase, onEnd}) => {
           <CharacterPortrait coachCase={coachCase} size={44} />
         )}
         <View style={styles.texts}>
-          <AppText variant="bodyBold" role="heading" numberOfLines={1}>
-            {coachCase.characterName} · your {coachCase.aiRole}
+          <Title
+            characterName={coachCase.characterName}
+            aiRole={coachCase.aiRole}
+          />
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {statusText}
           </AppText>
-          <AppText variant="caption">{statusText}</AppText>
         </View>
         <IconButton
           icon="file-text"
           label="Show the case"
           onPress={onOpenCase}
         />
-        {onEnd && <Chip text="End" onPress={onEnd} />}
+        {onEnd && (
+          <Chip
+            text="End"
+            maxFontScale={MAX_HEADER_FONT_SCALE}
+            onPress={onEnd}
+          />
+        )}
       </Row>
-      <ScrollView
-        horizontal
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-        style={styles.words}
-        contentContainerStyle={styles.wordsContent}>
-        <TargetWords coachCase={coachCase} turns={turns} />
-      </ScrollView>
+      {hasTargetWords && (
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          style={styles.words}
+          contentContainerStyle={styles.wordsContent}>
+          <TargetWords coachCase={coachCase} turns={turns} />
+        </ScrollView>
+      )}
     </>
   );
 };
@@ -56,6 +100,7 @@ const ChatHeader = ({coachCase, turns, statusText, onOpenCase, onEnd}) => {
 const styles = StyleSheet.create({
   back: {marginLeft: -spacing.lg, marginRight: -spacing.sm},
   texts: {flex: 1},
+  title: {overflow: 'hidden'},
   words: {flexGrow: 0, marginHorizontal: -SCREEN_MARGIN},
   wordsContent: {paddingHorizontal: SCREEN_MARGIN},
 });
