@@ -23,13 +23,14 @@ const AppText = ({
   variant = 'body',
   color = DEFAULT_COLORS[variant] ?? 'textPrimary',
   isCentered,
+  maxFontSizeMultiplier = LARGE_STYLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   style,
   ...textProps
 }) => {
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={LARGE_STYLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles.text,
         typography[variant],
@@ -43,7 +44,7 @@ const AppText = ({
 };
 
 const styles = StyleSheet.create({
-  text: {flexShrink: 1},
+  text: {flexShrink: 1, minWidth: 0},
   centered: {textAlign: 'center'},
 });
 

@@ -9,7 +9,14 @@ import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
 /** A pill. With isSelected (true or false) it is a radio button, otherwise a button. */
-const Chip = ({text, label = text, isSelected, style, ...touchableProps}) => {
+const Chip = ({
+  text,
+  label = text,
+  isSelected,
+  maxFontScale,
+  style,
+  ...touchableProps
+}) => {
   const styles = useStyles();
   return (
     <Touchable
@@ -21,6 +28,7 @@ const Chip = ({text, label = text, isSelected, style, ...touchableProps}) => {
       <AppText
         variant="label"
         color={isSelected ? 'onSelected' : 'textBody'}
+        maxFontSizeMultiplier={maxFontScale}
         isCentered>
         {text}
       </AppText>

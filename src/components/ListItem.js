@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {radii, spacing, useColors} from '../theme/index.js';
+import {radii, spacing, useColors, useIsTextLarge} from '../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
@@ -18,8 +18,10 @@ const ListItem = ({
   ...touchableProps
 }) => {
   const colors = useColors();
+  const isStacked = useIsTextLarge() && Boolean(leading);
   const itemStyle = [
     styles.item,
+    isStacked && styles.stackedItem,
     {backgroundColor: colors[background]},
     !leading && styles.withoutLeading,
     style,
@@ -27,7 +29,7 @@ const ListItem = ({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View style={!isStacked && styles.texts}>
         <AppText variant="bodyBold">{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" numberOfLines={subtitleLineCount}>
@@ -35,7 +37,7 @@ const ListItem = ({
           </AppText>
         ) : null}
       </View>
-      {trailing}
+      {isStacked ? <View style={styles.corner}>{trailing}</View> : trailing}
     </>
   );
   return onPress ? (
@@ -59,6 +61,18 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.listItem,
+  },
+  stackedItem: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: spacing.xs,
+  },
+  corner: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    minHeight: 40,
+    justifyContent: 'center',
   },
   withoutLeading: {paddingHorizontal: spacing.lg},
   texts: {flex: 1},

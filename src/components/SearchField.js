@@ -3,6 +3,9 @@ import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 import TextField from './TextField.js';
 
+// The field shares a fixed header with other controls.
+const MAX_FONT_SCALE = 1.3;
+
 const SearchField = ({label, value, onChangeText, ...fieldProps}) => (
   <TextField
     label={label}
@@ -10,6 +13,7 @@ const SearchField = ({label, value, onChangeText, ...fieldProps}) => (
     placeholder={label}
     background="surface"
     enterKeyHint="search"
+    maxFontSizeMultiplier={MAX_FONT_SCALE}
     maxLength={MAX_SEARCH_LENGTH}
     value={value}
     onChangeText={onChangeText}

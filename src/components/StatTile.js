@@ -1,19 +1,25 @@
 import {StyleSheet, View} from 'react-native';
-import {createStylesHook, radii, spacing} from '../theme/index.js';
+import {
+  createStylesHook,
+  radii,
+  spacing,
+  useIsTextLarge,
+} from '../theme/index.js';
 import AppText from './AppText.js';
 import IconTile from './IconTile.js';
 
-/** One figure in a row of figures. */
+/** One figure in a wrapped Row of figures; with large text it fills a line. */
 const StatTile = ({icon, color, value, label}) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       accessible
       role="img"
       aria-label={`${value} ${label}`}
-      style={styles.tile}>
+      style={[styles.tile, isTextLarge && styles.wideTile]}>
       <IconTile icon={icon} color={color} size={36} />
-      <AppText variant="heading" style={styles.value}>
+      <AppText variant="heading" style={!isTextLarge && styles.value}>
         {value}
       </AppText>
       <AppText variant="caption">{label}</AppText>
@@ -30,6 +36,13 @@ const useStyles = createStylesHook(colors =>
       padding: spacing.md,
       borderRadius: radii.listItem,
       backgroundColor: colors.surface,
+    },
+    wideTile: {
+      flexBasis: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
     },
     value: {marginTop: spacing.xs},
   }),

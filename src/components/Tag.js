@@ -8,6 +8,7 @@ const Tag = ({
   icon,
   background = 'surfaceVariant',
   color = 'textPrimary',
+  maxFontScale,
   style,
   ...viewProps
 }) => {
@@ -17,7 +18,10 @@ const Tag = ({
       style={[styles.tag, {backgroundColor: colors[background]}, style]}
       {...viewProps}>
       {icon && <Icon icon={icon} color={color} size={15} />}
-      <AppText variant="label" color={color}>
+      <AppText
+        maxFontSizeMultiplier={maxFontScale}
+        variant="label"
+        color={color}>
         {label}
       </AppText>
     </View>

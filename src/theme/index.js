@@ -2,4 +2,4 @@ export {COACH_MODE_ICONS} from './coachModes.js';
 export {FIELD_APPEARANCES} from './fieldAppearance.js';
 export {default as ThemeProvider} from './ThemeProvider.js';
 export * from './tokens.js';
-export {createStylesHook, useColors} from './useTheme.js';
+export {createStylesHook, useColors, useIsTextLarge} from './useTheme.js';

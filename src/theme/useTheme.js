@@ -1,8 +1,13 @@
 import {useContext} from 'react';
-import {ColorsContext} from './ThemeProvider.js';
+import {ColorsContext, LargeTextContext} from './ThemeProvider.js';
 
 export function useColors() {
   return useContext(ColorsContext);
+}
+
+/** Tells whether text is so large for the window that it needs rows of its own. */
+export function useIsTextLarge() {
+  return useContext(LargeTextContext);
 }
 
 /** Returns a hook for the style sheet that createStyles builds, once per theme. */

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import IconButton from '../../components/IconButton.js';
@@ -19,22 +19,31 @@ import {
 } from '../../theme/index.js';
 
 const MAX_LARGE_NAME_LENGTH = 10;
+// Unscaled widths below which the name needs the room of the field's tile.
+const MIN_TILE_WIDTHS = {shortName: 270, longName: 360};
+// The field, the search button and the streak share one row.
+const MAX_FONT_SCALE = 1.3;
 
 const HomeHeader = ({fieldId, onFieldPress}) => {
   const styles = useStyles();
   const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
   const streak = useStreak();
   const {name} = getFields().find(field => field.id === fieldId);
+  const isNameLong = name.length > MAX_LARGE_NAME_LENGTH;
+  const hasTile =
+    width / fontScale >= MIN_TILE_WIDTHS[isNameLong ? 'longName' : 'shortName'];
   return (
     <Row gap="sm" isSpread>
       <Touchable
         label={`${name}, change field`}
         onPress={onFieldPress}
-        style={[styles.pill, styles.fieldPill]}>
-        <IconTile {...FIELD_APPEARANCES[fieldId]} size={32} />
+        style={[styles.pill, hasTile && styles.pillWithTile, styles.fieldPill]}>
+        {hasTile && <IconTile {...FIELD_APPEARANCES[fieldId]} size={32} />}
         <AppText
-          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'label' : 'subheading'}
-          numberOfLines={2}>
+          variant={isNameLong ? 'label' : 'subheading'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={1}>
           {name}
         </AppText>
         <Icon icon="chevron-down" size={20} />
@@ -53,7 +62,9 @@ const HomeHeader = ({fieldId, onFieldPress}) => {
             {streak > 0 && <View style={styles.flameFill} />}
             <Icon icon="flame" size={20} />
           </View>
-          <AppText variant="subheading">{streak}</AppText>
+          <AppText variant="subheading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {streak}
+          </AppText>
         </Touchable>
       </Row>
     </Row>
@@ -80,12 +91,8 @@ const useStyles = createStylesHook(colors =>
       borderRadius: radii.round,
       backgroundColor: colors.accent,
     },
-    fieldPill: {
-      flexShrink: 1,
-      gap: 6,
-      paddingLeft: spacing.sm,
-      paddingRight: spacing.sm,
-    },
+    fieldPill: {flexShrink: 1, gap: 6, paddingRight: spacing.sm},
+    pillWithTile: {paddingLeft: spacing.sm},
   }),
 );
 

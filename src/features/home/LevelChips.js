@@ -5,6 +5,9 @@ import Row from '../../components/Row.js';
 import {LEVELS} from '../../course/index.js';
 import {contentColumn, createStylesHook, spacing} from '../../theme/index.js';
 
+// Six chips share one row.
+const MAX_FONT_SCALE = 1.6;
+
 const LevelChips = ({visibleLevelStore, onSelect, onLayout}) => {
   const styles = useStyles();
   const visibleLevel = useStore(visibleLevelStore);
@@ -21,6 +24,7 @@ const LevelChips = ({visibleLevelStore, onSelect, onLayout}) => {
           label={`Level ${level}`}
           isSelected={level === visibleLevel}
           onPress={() => onSelect(level)}
+          maxFontScale={MAX_FONT_SCALE}
           style={styles.chip}
         />
       ))}

@@ -20,6 +20,8 @@ const SCROLL_RETRY_DELAY_MS = 100;
 const LevelList = ({fieldId, onLessonPress, onFieldPress}) => {
   const listRef = useRef(null);
   const chipsHeightRef = useRef(0);
+  // On a tall screen the last levels cannot scroll to the top, so a tapped one has priority.
+  const tappedLevelRef = useRef(null);
   // Kept outside React state, so that scrolling re-renders the chips alone.
   const [visibleLevelStore] = useState(() => createStore(() => LEVELS[0]));
   useScrollToTop(listRef);
@@ -33,6 +35,12 @@ const LevelList = ({fieldId, onLessonPress, onFieldPress}) => {
   const scrollToRow = index =>
     listRef.current?.scrollToIndex({index, viewOffset: chipsHeightRef.current});
 
+  const selectLevel = level => {
+    tappedLevelRef.current = level;
+    visibleLevelStore.setState(level);
+    scrollToRow(ROWS.indexOf(level));
+  };
+
   // A level has no offset until the list has rendered it.
   const retryScroll = ({index}) => {
     listRef.current.scrollToEnd();
@@ -41,9 +49,11 @@ const LevelList = ({fieldId, onLessonPress, onFieldPress}) => {
 
   const updateVisibleLevel = useCallback(
     ({viewableItems}) => {
-      const firstLevelRow = viewableItems.find(({item}) => item !== CHIPS_ROW);
-      if (firstLevelRow) {
-        visibleLevelStore.setState(firstLevelRow.item);
+      const levelRow =
+        viewableItems.find(({item}) => item === tappedLevelRef.current) ??
+        viewableItems.find(({item}) => item !== CHIPS_ROW);
+      if (levelRow) {
+        visibleLevelStore.setState(levelRow.item);
       }
     },
     [visibleLevelStore],
@@ -53,7 +63,7 @@ const LevelList = ({fieldId, onLessonPress, onFieldPress}) => {
     item === CHIPS_ROW ? (
       <LevelChips
         visibleLevelStore={visibleLevelStore}
-        onSelect={level => scrollToRow(ROWS.indexOf(level))}
+        onSelect={selectLevel}
         onLayout={event => {
           chipsHeightRef.current = event.nativeEvent.layout.height;
         }}
@@ -85,6 +95,9 @@ const LevelList = ({fieldId, onLessonPress, onFieldPress}) => {
       maxToRenderPerBatch={1}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={updateVisibleLevel}
+      onScrollBeginDrag={() => {
+        tappedLevelRef.current = null;
+      }}
       onScrollToIndexFailed={retryScroll}
     />
   );

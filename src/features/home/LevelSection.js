@@ -29,7 +29,7 @@ const LevelSection = ({fieldId, level, onLessonPress}) => {
   );
   return (
     <View style={styles.section}>
-      <Row isSpread style={styles.heading}>
+      <Row isSpread isWrapped style={styles.heading}>
         <AppText variant="heading" role="heading">
           {level} · {LEVEL_NAMES[level]}
         </AppText>

@@ -10,7 +10,12 @@ import {getNextLesson} from '../../domain/nextLesson.js';
 import {selectDailyActivity} from '../../store/slices/activitySlice.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import {useTodayDate} from '../../store/useTodayDate.js';
-import {contentColumn, createStylesHook, spacing} from '../../theme/index.js';
+import {
+  contentColumn,
+  createStylesHook,
+  spacing,
+  useIsTextLarge,
+} from '../../theme/index.js';
 import {useLessonAccess} from './useLessonAccess.js';
 
 function getCardTexts(lesson, record, isLocked) {
@@ -38,6 +43,7 @@ function getCardTexts(lesson, record, isLocked) {
 
 const NextLessonCard = ({fieldId, onLessonPress, onFieldPress}) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isAccessible = useLessonAccess();
   const todayDate = useTodayDate();
   const activity = useAppStore(state => selectDailyActivity(state, todayDate));
@@ -55,8 +61,8 @@ const NextLessonCard = ({fieldId, onLessonPress, onFieldPress}) => {
   return (
     <View style={styles.container}>
       <Card style={styles.card}>
-        <Row>
-          <View style={styles.texts}>
+        <Row isWrapped={isTextLarge}>
+          <View style={isTextLarge ? styles.wideTexts : styles.texts}>
             <AppText variant="caption" color="onInverseSecondary">
               {caption}
             </AppText>
@@ -105,6 +111,7 @@ const useStyles = createStylesHook(colors =>
     container: {...contentColumn, paddingBottom: spacing.lg},
     card: {gap: spacing.lg, backgroundColor: colors.surfaceInverse},
     texts: {flex: 1, gap: spacing.xs},
+    wideTexts: {width: '100%', gap: spacing.xs},
     button: {boxShadow: 'none'},
   }),
 );

@@ -3,7 +3,7 @@ import AppText from '../../components/AppText.js';
 import ChoiceCard from '../../components/ChoiceCard.js';
 import IconTile from '../../components/IconTile.js';
 import {getFields} from '../../course/index.js';
-import {FIELD_APPEARANCES, spacing} from '../../theme/index.js';
+import {FIELD_APPEARANCES, spacing, useIsTextLarge} from '../../theme/index.js';
 
 // Below this width, "Entrepreneurship" does not fit in half a row.
 const MIN_GRID_WIDTH = 375;
@@ -11,6 +11,7 @@ const MIN_GRID_WIDTH = 375;
 const FieldPicker = ({fieldId, onChange}) => {
   const {width, fontScale} = useWindowDimensions();
   const isGrid = width / fontScale >= MIN_GRID_WIDTH;
+  const listCardStyle = useIsTextLarge() ? styles.stackedCard : styles.rowCard;
   return (
     <>
       <AppText variant="title" role="heading">
@@ -26,7 +27,7 @@ const FieldPicker = ({fieldId, onChange}) => {
             label={name}
             isSelected={id === fieldId}
             onPress={() => onChange(id)}
-            style={isGrid ? styles.gridCard : styles.rowCard}>
+            style={isGrid ? styles.gridCard : listCardStyle}>
             <IconTile {...FIELD_APPEARANCES[id]} />
             <View style={styles.texts}>
               <AppText variant="bodyBold">{name}</AppText>
@@ -60,6 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  stackedCard: {width: '100%', gap: spacing.sm},
   texts: {flexShrink: 1},
 });
 
