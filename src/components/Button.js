@@ -5,6 +5,7 @@ import {
   radii,
   spacing,
   useColors,
+  useIsTextLarge,
 } from '../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -30,6 +31,7 @@ const Button = ({
 }) => {
   const styles = useStyles();
   const colors = useColors();
+  const hasIcon = !useIsTextLarge() && icon && !isLoading;
   const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
   return (
     <Touchable
@@ -46,7 +48,7 @@ const Button = ({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[labelColor]} />
       )}
-      {icon && !isLoading && <Icon icon={icon} color={labelColor} size={20} />}
+      {hasIcon && <Icon icon={icon} color={labelColor} size={20} />}
       <AppText
         variant={variant === 'link' ? 'bodyBold' : 'subheading'}
         color={labelColor}

@@ -1,9 +1,20 @@
 import {StyleSheet, View} from 'react-native';
-import {createStylesHook, radii, spacing} from '../theme/index.js';
+import {
+  createStylesHook,
+  radii,
+  spacing,
+  useIsTextLarge,
+} from '../theme/index.js';
 
 const Card = ({style, ...viewProps}) => {
   const styles = useStyles();
-  return <View style={[styles.card, style]} {...viewProps} />;
+  const isTextLarge = useIsTextLarge();
+  return (
+    <View
+      style={[styles.card, isTextLarge && styles.narrowPadding, style]}
+      {...viewProps}
+    />
+  );
 };
 
 const useStyles = createStylesHook(colors =>
@@ -15,6 +26,7 @@ const useStyles = createStylesHook(colors =>
       backgroundColor: colors.surface,
       boxShadow: `0 4px 14px ${colors.shadow}`,
     },
+    narrowPadding: {paddingHorizontal: spacing.md},
   }),
 );
 

@@ -1,4 +1,5 @@
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {useIsTextLarge} from '../theme/index.js';
 import AppText from './AppText.js';
 import IconTile from './IconTile.js';
 import Row from './Row.js';
@@ -10,6 +11,7 @@ const MAX_MESSAGE_HEIGHT_RATIO = 0.3;
 /** A footer with the verdict on an answer; its children are the buttons. */
 const FeedbackSheet = ({isCorrect, title, message, children}) => {
   const {height} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
     <SheetPanel>
@@ -17,9 +19,11 @@ const FeedbackSheet = ({isCorrect, title, message, children}) => {
         <IconTile
           icon={isCorrect ? 'check' : 'x'}
           color={isCorrect ? 'mint' : 'coral'}
+          size={isTextLarge ? 32 : undefined}
         />
         <ScrollView
           tabIndex={0}
+          persistentScrollbar
           style={[
             styles.texts,
             {maxHeight: height * MAX_MESSAGE_HEIGHT_RATIO},

@@ -1,9 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {createStylesHook, spacing, useColors} from '../theme/index.js';
 import AppText from './AppText.js';
 
 const WAVE_PATH = `M0 3q2.5 -4 5 0${'t5 0'.repeat(120)}`;
+const SPACE_WIDTH = 5;
 const MARK_COLORS = {right: 'success', wrong: 'error'};
 const BOLD_VARIANTS = {body: 'bodyBold', bodyLarge: 'subheading'};
 
@@ -35,6 +36,9 @@ function getSpokenLabel(segments) {
 const MarkedText = ({segments, variant = 'body', color, style}) => {
   const styles = useStyles();
   const colors = useColors();
+  const {fontScale} = useWindowDimensions();
+  const columnGap =
+    (variant === 'title' ? spacing.sm : SPACE_WIDTH) * fontScale;
 
   const renderPiece = ({text, mark}, pieceIndex) =>
     mark ? (
@@ -68,7 +72,7 @@ const MarkedText = ({segments, variant = 'body', color, style}) => {
       accessible
       role="img"
       aria-label={getSpokenLabel(segments)}
-      style={[styles.text, variant === 'title' && styles.wideSpaces, style]}>
+      style={[styles.text, {columnGap}, style]}>
       {groupIntoWords(segments).map((pieces, wordIndex) => (
         <View key={wordIndex} style={styles.word}>
           {pieces.map(renderPiece)}
@@ -85,10 +89,8 @@ const useStyles = createStylesHook(colors =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      columnGap: 5,
       rowGap: spacing.xs,
     },
-    wideSpaces: {columnGap: spacing.sm},
     word: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center'},
     mark: {
       flexShrink: 1,

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useServices} from '../services/ServicesContext.js';
-import {MIN_TARGET_SIZE, spacing} from '../theme/index.js';
+import {MIN_TARGET_SIZE, spacing, useIsTextLarge} from '../theme/index.js';
 import AppText from './AppText.js';
 import AudioButtons from './AudioButtons.js';
 import Icon from './Icon.js';
@@ -15,6 +15,7 @@ const SpokenLine = ({clip, caption}) => {
     audioPlayer.playbackStore,
     ({clipId}) => clipId === clip.id,
   );
+  const isTextLarge = useIsTextLarge();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const toggleExpanded = () => {
@@ -30,7 +31,7 @@ const SpokenLine = ({clip, caption}) => {
         label={caption ? `${caption}: ${clip.text}` : clip.text}
         aria-expanded={isExpanded}
         onPress={toggleExpanded}
-        style={styles.target}>
+        style={isTextLarge ? styles.stackedTarget : styles.target}>
         <View style={styles.texts}>
           {caption ? (
             <AppText variant="label" color="textSecondary">
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  stackedTarget: {minHeight: MIN_TARGET_SIZE, gap: spacing.xs},
   texts: {flexGrow: 1, flexShrink: 1},
 });
 

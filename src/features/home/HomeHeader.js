@@ -43,7 +43,7 @@ const HomeHeader = ({fieldId, onFieldPress}) => {
         <AppText
           variant={isNameLong ? 'label' : 'subheading'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          numberOfLines={1}>
+          numberOfLines={name.split(' ').length}>
           {name}
         </AppText>
         <Icon icon="chevron-down" size={20} />
