@@ -10,13 +10,19 @@ import {ROUTES} from '../../config/routeNames.js';
 import {getDueWords, getNextDueDate} from '../../domain/practice/dueWords.js';
 import {formatCount} from '../../domain/text/formatText.js';
 import {useTodayDate} from '../../store/useTodayDate.js';
-import {createStylesHook, radii, spacing} from '../../theme/index.js';
+import {
+  createStylesHook,
+  radii,
+  spacing,
+  useIsTextLarge,
+} from '../../theme/index.js';
 import {formatDueDate} from './formatDueDate.js';
 
 const WORDS_PER_MINUTE = 4;
 
 const PracticeBanner = ({records}) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const todayDate = useTodayDate();
   const dueCount = getDueWords(records, todayDate).length;
@@ -38,7 +44,7 @@ const PracticeBanner = ({records}) => {
       label={`${title}, ${subtitle}`}
       onPress={() => navigation.navigate(ROUTES.practice)}
       style={styles.banner}>
-      <Icon icon="layers" color="onPrimary" size={26} />
+      {!isTextLarge && <Icon icon="layers" color="onPrimary" size={26} />}
       <View style={styles.texts}>
         <AppText variant="bodyBold" color="onPrimary">
           {title}

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText.js';
 import AudioButtons from '../../components/AudioButtons.js';
 import Card from '../../components/Card.js';
+import Row from '../../components/Row.js';
 import Tag from '../../components/Tag.js';
 import {containsKeyword} from '../../domain/keywordMatch.js';
 import {splitByKeyword} from '../../domain/practice/splitByKeyword.js';
@@ -47,12 +48,14 @@ const PracticePrompt = ({word, mode, isRevealed}) => {
         />
       )}
       {isRevealed && (
-        <AppText variant="ipaLarge" isCentered>
-          <AppText variant="heading" color="link">
+        <Row gap="sm" isWrapped style={styles.answer}>
+          <AppText variant="heading" color="link" isCentered>
             {word.text}
-          </AppText>{' '}
-          /{word.ipa}/
-        </AppText>
+          </AppText>
+          <AppText variant="ipa" isCentered>
+            /{word.ipa}/
+          </AppText>
+        </Row>
       )}
       {(mode === 'audio' || isRevealed) && (
         <AudioButtons
@@ -67,6 +70,7 @@ const PracticePrompt = ({word, mode, isRevealed}) => {
 
 const styles = StyleSheet.create({
   card: {minHeight: 160, alignItems: 'center', justifyContent: 'center'},
+  answer: {alignSelf: 'stretch', justifyContent: 'center', rowGap: 0},
 });
 
 export default PracticePrompt;

@@ -8,13 +8,14 @@ import FeedbackSheet from '../../components/FeedbackSheet.js';
 import Footer from '../../components/Footer.js';
 import Row from '../../components/Row.js';
 import FormBody from '../../components/FormBody.js';
+import Tag from '../../components/Tag.js';
 import TextField from '../../components/TextField.js';
 import {useAnnouncement} from '../../components/useAnnouncement.js';
 import {useStopOnLeave} from '../../components/useStopOnLeave.js';
 import {MAX_WORD_LENGTH} from '../../config/inputLimits.js';
 import {gradeRecall} from '../../domain/practice/questions.js';
 import {useServices} from '../../services/ServicesContext.js';
-import {spacing} from '../../theme/index.js';
+import {spacing, useIsTextLarge} from '../../theme/index.js';
 import PracticePrompt from './PracticePrompt.js';
 
 // In a shorter window, the keyboard would push the unread prompt out of view.
@@ -47,6 +48,7 @@ const PracticeQuestion = ({
   const {word, mode} = question;
   const {audioPlayer} = useServices();
   const {height} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const [inputText, setInputText] = useState('');
   const [hintReason, setHintReason] = useState(null);
   const canCheck = !answer && inputText.trim() !== '';
@@ -74,6 +76,16 @@ const PracticeQuestion = ({
     }
   };
 
+  // In the footer the hint stays above the keyboard, but in large text it would cover the field.
+  const hint = hintText && (
+    <Tag
+      icon="lightbulb"
+      label={hintText}
+      background="accentContainer"
+      style={styles.hint}
+    />
+  );
+
   const footer = answer ? (
     <FeedbackSheet
       isCorrect={answer.isCorrect}
@@ -83,12 +95,7 @@ const PracticeQuestion = ({
     </FeedbackSheet>
   ) : (
     <Footer>
-      {/* In the footer, the hint stays above the keyboard. */}
-      {hintText && (
-        <AppText variant="bodyBold" isCentered>
-          {hintText}
-        </AppText>
-      )}
+      {!isTextLarge && hint}
       <Button label="Check" isDisabled={!canCheck} onPress={checkInput} />
     </Footer>
   );
@@ -104,6 +111,7 @@ const PracticeQuestion = ({
         </View>
         <PracticePrompt word={word} mode={mode} isRevealed={Boolean(answer)} />
         <Card>
+          {isTextLarge && !answer && hint}
           <TextField
             label="Write the word"
             autoFocus={height >= MIN_AUTO_FOCUS_HEIGHT}
@@ -146,6 +154,7 @@ const PracticeQuestion = ({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.lg},
+  hint: {justifyContent: 'center', gap: spacing.sm},
   links: {marginHorizontal: -spacing.sm, marginBottom: -spacing.sm},
 });
 

@@ -34,7 +34,7 @@ const WordDetails = ({word}) => {
         </AppText>
         <AppText variant="ipa">/{word.exampleClip.ipa}/</AppText>
       </View>
-      <Row isSpread>
+      <Row gap="sm" isSpread isWrapped>
         <AppText variant="caption">
           Word played {formatCount(playCount, 'time')}
         </AppText>

@@ -15,7 +15,7 @@ const INITIAL_ROW_COUNT = 14;
 const RENDER_WINDOW_VIEWPORTS = 7;
 
 const renderFieldHeader = ({section: {field}}) => (
-  <Row gap="sm" style={styles.fieldHeader}>
+  <Row gap="sm" isWrapped style={styles.fieldHeader}>
     <IconTile {...FIELD_APPEARANCES[field.id]} size={28} />
     <AppText variant="heading" role="heading">
       {field.name}

@@ -12,11 +12,14 @@ import {
   createStylesHook,
   radii,
   spacing,
+  useIsTextLarge,
 } from '../../theme/index.js';
 import WordDetails from './WordDetails.js';
 
 const WordRow = ({summary, isExpanded, isSynonymShown, onPress}) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const isInline = !isExpanded && !isTextLarge;
   const countWordPlay = useAppStore(state => state.countWordPlay);
   // Only the expanded row loads its lesson.
   const word = isExpanded ? getWord(summary.id) : null;
@@ -25,19 +28,19 @@ const WordRow = ({summary, isExpanded, isSynonymShown, onPress}) => {
   const visibleText = `${summary.text} /${summary.ipa}/ ${synonymText}`.trim();
   return (
     <View style={styles.card}>
-      <Row gap="sm" style={styles.header}>
+      <Row gap="sm" isWrapped style={styles.header}>
         <Touchable
           label={`${visibleText}, play word`}
           aria-expanded={isExpanded}
           onPress={() => onPress(summary)}
           style={styles.target}>
-          <View style={[styles.texts, !isExpanded && styles.inlineTexts]}>
+          <View style={[styles.texts, isInline && styles.inlineTexts]}>
             <AppText variant={isExpanded ? 'heading' : 'bodyBold'}>
               {summary.text}
             </AppText>
             <AppText variant="ipa">/{summary.ipa}/</AppText>
             {synonymText !== '' && (
-              <AppText variant="caption" style={styles.synonym}>
+              <AppText variant="caption" style={isInline && styles.synonym}>
                 {synonymText}
               </AppText>
             )}
@@ -49,11 +52,13 @@ const WordRow = ({summary, isExpanded, isSynonymShown, onPress}) => {
           )}
         </Touchable>
         {word && (
-          <AudioButtons
-            clips={[word.clip]}
-            subject="the word"
-            onPlay={() => countWordPlay(word)}
-          />
+          <View style={styles.audioButtons}>
+            <AudioButtons
+              clips={[word.clip]}
+              subject="the word"
+              onPlay={() => countWordPlay(word)}
+            />
+          </View>
         )}
       </Row>
       {word && <WordDetails word={word} />}
@@ -68,22 +73,28 @@ const useStyles = createStylesHook(colors =>
       borderRadius: radii.listItem,
       backgroundColor: colors.surface,
     },
-    header: {paddingHorizontal: spacing.lg},
+    header: {rowGap: 0, paddingHorizontal: spacing.lg},
+    // The buttons wrap below a word that would otherwise break beside them.
     target: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
+      justifyContent: 'space-between',
       gap: spacing.sm,
       paddingVertical: spacing.sm,
     },
-    texts: {flex: 1, paddingVertical: spacing.xs},
+    texts: {flexShrink: 1, paddingVertical: spacing.xs},
     inlineTexts: {
+      flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'baseline',
       columnGap: spacing.md,
     },
     synonym: {width: '100%'},
+    audioButtons: {paddingBottom: spacing.sm},
     speaker: {
       width: MIN_TARGET_SIZE,
       height: MIN_TARGET_SIZE,

@@ -43,7 +43,7 @@ const WordsScreen = ({navigation}) => {
 
   const header = (
     <>
-      <Row isSpread>
+      <Row gap="xs" isSpread isWrapped>
         <AppText variant="title" role="heading">
           My Words
         </AppText>

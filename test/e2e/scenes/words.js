@@ -16,6 +16,11 @@ async function checkAnswer(page, text) {
   await pressButton(page, 'Check');
 }
 
+async function skipQuestion(page) {
+  await pressButton(page, 'I don’t know');
+  await pressButton(page, 'Continue');
+}
+
 /** Opens Practice and answers the first questionCount questions correctly. */
 async function startPractice(page, questionCount) {
   await openWords(page);
@@ -46,6 +51,14 @@ export const scenes = [
     },
   },
   {
+    name: 'words-longest',
+    query: {scenario: 'finishedLesson', lessonId: 'design-c1-5'},
+    async prepare(page) {
+      await openWords(page);
+      await pressButton(page, /^discoverability /);
+    },
+  },
+  {
     name: 'words-search',
     query: {scenario: 'history'},
     prepare: page => searchWords(page, 'pay'),
@@ -60,6 +73,12 @@ export const scenes = [
   createPracticeScene('gap', 2),
   createPracticeScene('right', 0, page => checkAnswer(page, 'budget')),
   createPracticeScene('wrong', 2, page => checkAnswer(page, 'spand')),
+  createPracticeScene('synonym', 2, page => checkAnswer(page, 'pay')),
+  createPracticeScene('retry', 4, skipQuestion),
+  createPracticeScene('summary-missed', 4, async page => {
+    await skipQuestion(page);
+    await skipQuestion(page);
+  }),
   createPracticeScene('summary', 5),
   createPracticeScene('done', 5, page => pressButton(page, 'Done')),
 ];
