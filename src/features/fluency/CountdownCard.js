@@ -1,17 +1,24 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
-import {createStylesHook, spacing} from '../../theme/index.js';
+import {createStylesHook, spacing, useIsTextLarge} from '../../theme/index.js';
 import Countdown from './Countdown.js';
 
-// Below this window height the prompt stands beside the ring.
-const MIN_STACKED_HEIGHT = 720;
+// Below this window height the ring shrinks, and a prompt in regular text stands beside it.
+const MIN_FULL_SIZE_HEIGHT = 720;
 
 const CountdownCard = ({prompt, startTime, onEnd}) => {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < MIN_STACKED_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isTextLarge = useIsTextLarge();
+  const isSideBySide = isCompact && !isTextLarge;
   return (
-    <Card style={[styles.card, isCompact && styles.compactCard]}>
+    <Card
+      style={[
+        styles.card,
+        isCompact && styles.compactCard,
+        isSideBySide && styles.sideBySide,
+      ]}>
       <Countdown
         startTime={startTime}
         size={isCompact ? 100 : 136}
@@ -20,7 +27,7 @@ const CountdownCard = ({prompt, startTime, onEnd}) => {
       <AppText
         variant={isCompact ? 'bodyBold' : 'heading'}
         color="onInverse"
-        isCentered={!isCompact}>
+        isCentered={!isSideBySide}>
         {prompt}
       </AppText>
     </Card>
@@ -34,7 +41,8 @@ const useStyles = createStylesHook(colors =>
       gap: spacing.lg,
       backgroundColor: colors.surfaceInverse,
     },
-    compactCard: {flexDirection: 'row', gap: spacing.md, padding: spacing.lg},
+    compactCard: {gap: spacing.md, padding: spacing.lg},
+    sideBySide: {flexDirection: 'row'},
   }),
 );
 

@@ -73,7 +73,7 @@ const FluencyLabScreen = ({navigation, route}) => {
           navigation.navigate(ROUTES.fluencySession, {tense, prompt})
         }
       />
-      <Row isSpread style={styles.sectionTitle}>
+      <Row gap="xs" isSpread isWrapped style={styles.sectionTitle}>
         <AppText variant="heading" role="heading">
           Past sessions
         </AppText>

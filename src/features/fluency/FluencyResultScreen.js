@@ -13,7 +13,7 @@ import {useAnnouncement} from '../../components/useAnnouncement.js';
 import {ROUTES} from '../../config/routeNames.js';
 import {selectFluencySession} from '../../store/slices/fluencySlice.js';
 import {useAppStore} from '../../store/StoreContext.js';
-import {spacing} from '../../theme/index.js';
+import {spacing, useIsTextLarge} from '../../theme/index.js';
 import CorrectionRow from './CorrectionRow.js';
 import ScoreCard from './ScoreCard.js';
 import {
@@ -46,6 +46,7 @@ const FluencyResultScreen = ({navigation, route}) => {
   const {tense, prompt} = session;
   const hasVerbs = session.verbsTotal > 0;
   const corrections = getCorrections(session);
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(formatVerbScore(session));
 
   const retryAction = {
@@ -66,6 +67,10 @@ const FluencyResultScreen = ({navigation, route}) => {
     hasVerbs && !session.isInterrupted
       ? [nextPromptAction, retryAction]
       : [retryAction, nextPromptAction];
+  // With large text, secondaryButton leaves the footer so that the result has room to scroll.
+  const secondaryButton = (
+    <Button {...secondaryAction} variant="link" icon={null} />
+  );
 
   return (
     <LearningTimer>
@@ -74,7 +79,7 @@ const FluencyResultScreen = ({navigation, route}) => {
         footer={
           <Footer style={styles.footer}>
             <Button {...primaryAction} />
-            <Button {...secondaryAction} variant="link" icon={null} />
+            {!isTextLarge && secondaryButton}
           </Footer>
         }>
         {session.isInterrupted && (
@@ -117,6 +122,7 @@ const FluencyResultScreen = ({navigation, route}) => {
             ))}
           </View>
         )}
+        {isTextLarge && secondaryButton}
       </Screen>
     </LearningTimer>
   );

@@ -29,7 +29,11 @@ async function finishSession(page, {tenseName, transcript, status}) {
 const createEndedScene = (name, sessionOptions) => ({
   name,
   query: NEW_LEARNER,
-  prepare: page => finishSession(page, sessionOptions),
+  async prepare(page) {
+    await finishSession(page, sessionOptions);
+    // The banner of the first session's achievement covers the header.
+    await page.getByText(/^New achievement/).waitFor({state: 'hidden'});
+  },
 });
 
 export const scenes = [
@@ -59,6 +63,12 @@ export const scenes = [
   }),
   createEndedScene('fluency-session-silent', {transcript: ''}),
   createEndedScene('fluency-result', {transcript: getSample('Past simple')}),
+  {
+    name: 'fluency-result-achievement',
+    query: NEW_LEARNER,
+    prepare: page =>
+      finishSession(page, {transcript: getSample('Past simple')}),
+  },
   createEndedScene('fluency-result-all-right', {
     tenseName: 'Future “will”',
     transcript: getSample('Future “will”'),
