@@ -70,19 +70,19 @@ const AchievementGrid = () => {
         onPress={() => setSelectedId(id)}
         style={[styles.cell, cellStyle]}>
         <AchievementBadge achievement={achievement} size={BADGE_SIZE} />
-        {!unlockedAt && (
-          <AchievementBar achievement={achievement} style={styles.bar} />
-        )}
         <AppText variant="small" color="textBody" isCentered>
           {title}
         </AppText>
+        {!unlockedAt && (
+          <AchievementBar achievement={achievement} style={styles.bar} />
+        )}
       </Touchable>
     );
   };
 
   return (
     <View style={styles.section}>
-      <Row isSpread>
+      <Row gap="xs" isSpread isWrapped>
         <AppText variant="heading" role="heading">
           Achievements
         </AppText>

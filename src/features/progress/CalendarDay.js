@@ -5,7 +5,8 @@ import {formatCount} from '../../domain/text/formatText.js';
 import {createStylesHook, getTileShape, radii} from '../../theme/index.js';
 
 // Seven columns leave no room for two digits at a larger scale.
-const MAX_DAY_FONT_SCALE = 1.5;
+export const MAX_DAY_FONT_SCALE = 1.3;
+export const MAX_DAY_WIDTH = 48;
 
 function getDayLabel({date, minutes, status}, isToday) {
   return [
@@ -48,6 +49,7 @@ const useStyles = createStylesHook(colors =>
     day: {
       ...getTileShape(12),
       flex: 1,
+      maxWidth: MAX_DAY_WIDTH,
       minHeight: 36,
       alignItems: 'center',
       justifyContent: 'center',

@@ -15,6 +15,9 @@ import {
 } from '../../theme/index.js';
 import {ACHIEVEMENT_DETAILS} from './achievementDetails.js';
 
+// A taller banner would cover the screen's content as well as its header.
+const MAX_FONT_SCALE = 1.3;
+
 function getAppearance({achievementId}) {
   if (!achievementId) {
     return {icon: 'target', color: 'accent', message: 'Daily goal met!'};
@@ -39,7 +42,10 @@ const CelebrationBanner = ({celebration}) => {
       <Confetti />
       <Appear from="center" style={styles.banner}>
         <IconTile icon={icon} color={color} size={40} />
-        <AppText variant="bodyBold" color="onSelected">
+        <AppText
+          variant="bodyBold"
+          color="onSelected"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {message}
         </AppText>
       </Appear>
@@ -60,7 +66,11 @@ const useStyles = createStylesHook(colors =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      padding: spacing.md,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      // The border separates the banner from a dark card beneath it.
+      borderWidth: 2,
+      borderColor: colors.accent,
       borderRadius: radii.listItem,
       backgroundColor: colors.selected,
       boxShadow: `0 6px 18px ${colors.shadow}`,

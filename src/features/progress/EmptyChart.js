@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {createStylesHook, radii, spacing} from '../../theme/index.js';
+import {MAX_BAR_WIDTH} from './WeeklyBars.js';
 
 const BAR_HEIGHTS = [24, 36, 32, 48, 56, 64];
 
@@ -17,9 +18,15 @@ const EmptyChart = () => {
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    chart: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md},
+    chart: {
+      flexDirection: 'row',
+      alignItems: 'flex-end',
+      justifyContent: 'space-around',
+      gap: spacing.md,
+    },
     bar: {
       flex: 1,
+      maxWidth: MAX_BAR_WIDTH,
       borderWidth: 2,
       borderStyle: 'dashed',
       borderColor: colors.border,

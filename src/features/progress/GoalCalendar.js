@@ -16,8 +16,8 @@ import {
 import {formatCount} from '../../domain/text/formatText.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import {useTodayDate} from '../../store/useTodayDate.js';
-import {spacing} from '../../theme/index.js';
-import CalendarDay from './CalendarDay.js';
+import {spacing, useIsTextLarge} from '../../theme/index.js';
+import CalendarDay, {MAX_DAY_FONT_SCALE, MAX_DAY_WIDTH} from './CalendarDay.js';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
@@ -31,12 +31,13 @@ const GoalCalendar = () => {
   const weeks = getCalendarWeeks(month, activityByMonth[month]);
   const goalCount = weeks.flat().filter(day => day?.status === 'met').length;
   const {longestStreak} = summarizeActivity(activityByMonth);
-  const title = dayjs(`${month}-01`).format('MMMM YYYY');
+  const titleFormat = useIsTextLarge() ? 'MMM YYYY' : 'MMMM YYYY';
+  const title = dayjs(`${month}-01`).format(titleFormat);
   useAnnouncement(selectedMonth && title);
 
   return (
     <Card style={styles.card}>
-      <Row gap="xs">
+      <Row style={styles.header}>
         <AppText variant="heading" role="heading" style={styles.title}>
           {title}
         </AppText>
@@ -54,19 +55,20 @@ const GoalCalendar = () => {
         />
       </Row>
       <View style={styles.grid}>
-        <Row gap="xs" aria-hidden>
+        <Row gap="xs" isSpread aria-hidden>
           {WEEKDAY_INITIALS.map((initial, index) => (
             <AppText
               key={index}
               variant="caption"
               isCentered
+              maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
               style={styles.weekday}>
               {initial}
             </AppText>
           ))}
         </Row>
         {weeks.map((days, weekIndex) => (
-          <Row key={weekIndex} gap="xs">
+          <Row key={weekIndex} gap="xs" isSpread>
             {days.map((day, index) => (
               <CalendarDay
                 key={index}
@@ -98,9 +100,11 @@ const GoalCalendar = () => {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, paddingTop: spacing.sm},
+  // The margin leaves the longest month one line on the narrowest phone.
+  header: {gap: 0, marginRight: -spacing.md},
   title: {flex: 1},
   grid: {gap: spacing.xs, paddingBottom: spacing.xs},
-  weekday: {flex: 1},
+  weekday: {flex: 1, maxWidth: MAX_DAY_WIDTH},
 });
 
 export default GoalCalendar;

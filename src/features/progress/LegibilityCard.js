@@ -9,9 +9,14 @@ import {getWeeklyLegibility} from '../../domain/progress/weeklyLegibility.js';
 import {formatPercent} from '../../domain/text/formatText.js';
 import {useServices} from '../../services/ServicesContext.js';
 import {useAppStore} from '../../store/StoreContext.js';
-import {MAX_CONTENT_WIDTH, SCREEN_MARGIN, spacing} from '../../theme/index.js';
+import {
+  MAX_CONTENT_WIDTH,
+  SCREEN_MARGIN,
+  spacing,
+  useIsTextLarge,
+} from '../../theme/index.js';
 import EmptyChart from './EmptyChart.js';
-import WeeklyBars from './WeeklyBars.js';
+import WeeklyBars, {MAX_LABEL_FONT_SCALE} from './WeeklyBars.js';
 
 const MIN_WEEK_WIDTH = 48;
 const HORIZONTAL_PADDING = 2 * (SCREEN_MARGIN + spacing.xl);
@@ -37,11 +42,13 @@ function describeWeek({startDate, legibility}) {
 
 const LegibilityCard = () => {
   const {device, handwritingRecognizer} = useServices();
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const handwritingByPeriod = useAppStore(state => state.handwritingByPeriod);
   const isHandwritingOn = useAppStore(state => state.settings.handwritingOn);
+  const weekWidth = MIN_WEEK_WIDTH * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
   const weekCount = Math.floor(
-    (Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING) / MIN_WEEK_WIDTH,
+    (Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING) / weekWidth,
   );
   const {method, weeks} = useMemo(
     () => getWeeklyLegibility(handwritingByPeriod, weekCount),
@@ -61,7 +68,7 @@ const LegibilityCard = () => {
 
   return (
     <Card accessible role="img" aria-label={`${title}. ${description}`}>
-      <Row>
+      <Row style={isTextLarge && styles.stackedHeader}>
         <IconTile icon={icon} color="violet" size={44} />
         <View style={styles.texts}>
           <AppText variant="heading">{title}</AppText>
@@ -80,7 +87,12 @@ const LegibilityCard = () => {
 };
 
 const styles = StyleSheet.create({
-  texts: {flex: 1},
+  stackedHeader: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: spacing.xs,
+  },
+  texts: {flexShrink: 1},
 });
 
 export default LegibilityCard;

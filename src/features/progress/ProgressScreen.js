@@ -32,7 +32,7 @@ const ProgressScreen = () => {
           Progress
         </AppText>
       }>
-      <Row gap="sm">
+      <Row gap="sm" isWrapped>
         <StatTile
           icon="flame"
           color="accent"

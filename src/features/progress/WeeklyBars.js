@@ -5,8 +5,10 @@ import AppText from '../../components/AppText.js';
 import {formatPercent} from '../../domain/text/formatText.js';
 import {spacing, useColors} from '../../theme/index.js';
 
+export const MAX_BAR_WIDTH = 36;
+export const MAX_LABEL_FONT_SCALE = 1.5;
+
 const PLOT_HEIGHT = 132;
-const MAX_BAR_WIDTH = 36;
 const BAR_RADIUS = 10;
 // The scale runs past 1, so that the label above a full bar fits.
 const MAX_SCALE_VALUE = 1.2;
@@ -15,8 +17,7 @@ const MAX_SCALE_VALUE = 1.2;
 const ChartLabel = textProps => (
   <AppText
     variant="small"
-    maxFontSizeMultiplier={1}
-    numberOfLines={1}
+    maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
     isCentered
     {...textProps}
   />

@@ -32,6 +32,14 @@ export const scenes = [
     query: {scenario: 'history'},
     prepare: openProgress,
   },
+  {
+    name: 'progress-previous-month',
+    query: {scenario: 'history'},
+    async prepare(page) {
+      await openProgress(page);
+      await pressButton(page, 'Previous month');
+    },
+  },
   {name: 'progress-chart', query: {scenario: 'history'}, prepare: showChart},
   {
     name: 'progress-achievement-locked',
