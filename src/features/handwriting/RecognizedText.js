@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
@@ -19,11 +19,14 @@ function getCaption(text, {strokes, isPending}) {
 }
 
 const RecognizedText = ({text, ink, status}) => {
+  const {fontScale} = useWindowDimensions();
+  // A result must not move the canvas below it while the learner writes there.
+  const minHeight = typography.subheading.lineHeight * fontScale;
   const caption = getCaption(text, ink);
   const isRecognized = ink.strokes.length > 0 && !ink.isPending;
   useAnnouncement(isRecognized && `${caption} ${text}`);
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row gap="sm" style={{minHeight}}>
       <AppText variant="caption" style={text && styles.prefix}>
         {caption}
       </AppText>
@@ -39,8 +42,6 @@ const RecognizedText = ({text, ink, status}) => {
 };
 
 const styles = StyleSheet.create({
-  // A result must not move the canvas below it while the learner writes there.
-  row: {minHeight: typography.subheading.lineHeight},
   prefix: {flexShrink: 0},
 });
 

@@ -15,7 +15,8 @@ const RuledLines = ({lineCount}) => {
     x2: '100%',
     y1: y,
     y2: y,
-    stroke: colors.track,
+    stroke: colors.textSecondary,
+    strokeOpacity: 0.45,
   });
   const baselines = Array.from(
     {length: lineCount},

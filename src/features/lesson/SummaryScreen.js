@@ -88,7 +88,10 @@ const SummaryScreen = ({navigation, route}) => {
             : `Do ${formatCount(skippedSteps.length, 'more step')} to finish this lesson.`}
         </AppText>
       </View>
-      <Row gap="sm">
+      {!isFinished && (
+        <View style={styles.group}>{skippedSteps.map(renderSkippedStep)}</View>
+      )}
+      <Row gap="sm" isWrapped>
         <StatTile
           icon="target"
           color="mint"
@@ -108,9 +111,6 @@ const SummaryScreen = ({navigation, route}) => {
           label={minutes === 1 ? 'minute' : 'minutes'}
         />
       </Row>
-      {!isFinished && (
-        <View style={styles.group}>{skippedSteps.map(renderSkippedStep)}</View>
-      )}
       <Card>
         <AppText variant="label" color="textSecondary">
           Now in My Words

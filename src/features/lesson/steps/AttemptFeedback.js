@@ -14,7 +14,7 @@ const AttemptFeedback = ({
   ...sheetProps
 }) => (
   <FeedbackSheet {...sheetProps}>
-    <Row>
+    <Row isWrapped>
       {onRetry && (
         <Button
           label={retryLabel}

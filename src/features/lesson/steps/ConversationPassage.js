@@ -2,26 +2,29 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import ChatBubble from '../../../components/ChatBubble.js';
 import SpokenLine from '../../../components/SpokenLine.js';
-import {spacing} from '../../../theme/index.js';
+import {spacing, useIsTextLarge} from '../../../theme/index.js';
 import PassageCard from './PassageCard.js';
 
 /** Two speakers' lines, as bubbles on opposite sides. */
-const ConversationPassage = ({speakers, lines}) => (
-  <PassageCard
-    title={speakers.map(speaker => speaker.name).join(' and ')}
-    subtitle="Tap a line to hear it"
-    clips={lines.map(line => line.clip)}>
-    {lines.map(({speakerIndex, clip}) => (
-      <ChatBubble
-        key={clip.id}
-        isOwn={speakerIndex === 1}
-        background={speakerIndex === 1 ? 'background' : 'surfaceVariant'}
-        style={styles.bubble}>
-        <SpokenLine caption={speakers[speakerIndex].name} clip={clip} />
-      </ChatBubble>
-    ))}
-  </PassageCard>
-);
+const ConversationPassage = ({speakers, lines}) => {
+  const isTextLarge = useIsTextLarge();
+  return (
+    <PassageCard
+      title={speakers.map(speaker => speaker.name).join(' and ')}
+      subtitle="Tap a line to hear it"
+      clips={lines.map(line => line.clip)}>
+      {lines.map(({speakerIndex, clip}) => (
+        <ChatBubble
+          key={clip.id}
+          isOwn={speakerIndex === 1}
+          background={speakerIndex === 1 ? 'background' : 'surfaceVariant'}
+          style={[styles.bubble, isTextLarge && styles.wideBubble]}>
+          <SpokenLine caption={speakers[speakerIndex].name} clip={clip} />
+        </ChatBubble>
+      ))}
+    </PassageCard>
+  );
+};
 
 const styles = StyleSheet.create({
   bubble: {
@@ -29,6 +32,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  wideBubble: {maxWidth: '100%', paddingHorizontal: spacing.sm},
 });
 
 export default memo(ConversationPassage);

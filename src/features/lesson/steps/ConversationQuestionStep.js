@@ -9,15 +9,17 @@ import TextField from '../../../components/TextField.js';
 import {useSpeechInput} from '../../../components/useSpeechInput.js';
 import {MAX_SENTENCE_LENGTH} from '../../../config/inputLimits.js';
 import {checkAnswer} from '../../../domain/answerCheck.js';
-import {spacing} from '../../../theme/index.js';
+import {spacing, useIsTextLarge} from '../../../theme/index.js';
 import AttemptFeedback from './AttemptFeedback.js';
 import CheckFooter from './CheckFooter.js';
 import GrammarNote from './GrammarNote.js';
 import ListeningFooter from './ListeningFooter.js';
+import ScrollFooter from './ScrollFooter.js';
 import StepLayout from './StepLayout.js';
 import {useAutoPlay} from './useAutoPlay.js';
-import {useScrollToEnd} from './useScrollToEnd.js';
+import {useAutoScroll} from './useAutoScroll.js';
 import {useStepAttempts} from './useStepAttempts.js';
+import {useStepScroll} from './useStepScroll.js';
 
 const EMPTY_RESPONSE = {text: ''};
 
@@ -49,13 +51,24 @@ const ConversationQuestionStep = ({step, onContinue}) => {
   const speechInput = useSpeechInput({onHeard: text => updateResponse({text})});
   const {isListening, liveTranscript, failureStatus} = speechInput;
   const showsModelAnswer = attempt !== null && isAnswered;
-  const scrollRef = useScrollToEnd(attempt ?? failureStatus);
+  const isTextLarge = useIsTextLarge();
+  const {isMainContentVisible, scrollToMainContent, scrollToEnd, scrollProps} =
+    useStepScroll();
+  useAutoScroll(attempt ?? failureStatus, scrollToEnd);
   const canCheck = !attempt && response.text.trim() !== '';
   useAutoPlay(question.promptClip, isAnswered);
 
   const renderFooter = () => {
     if (isListening) {
       return <ListeningFooter speechInput={speechInput} />;
+    }
+    if (!isMainContentVisible && response.text === '' && !isAnswered) {
+      return (
+        <ScrollFooter
+          label="Go to the question"
+          onPress={scrollToMainContent}
+        />
+      );
     }
     return attempt ? (
       <AttemptFeedback
@@ -90,8 +103,10 @@ const ConversationQuestionStep = ({step, onContinue}) => {
       caption="Conversation"
       title="Answer the question"
       footer={renderFooter()}
-      scrollRef={scrollRef}>
-      {question.grammarNote && <GrammarNote note={question.grammarNote} />}
+      topContent={
+        question.grammarNote && <GrammarNote note={question.grammarNote} />
+      }
+      {...scrollProps}>
       <ChatBubble style={styles.prompt}>
         <SpokenLine clip={question.promptClip} />
       </ChatBubble>
@@ -109,11 +124,12 @@ const ConversationQuestionStep = ({step, onContinue}) => {
           maxLength={MAX_SENTENCE_LENGTH}
           readOnly={isListening || attempt?.correct}
           status={attempt && (attempt.correct ? 'right' : 'wrong')}
-          trailing={microphoneButton}
-          inputStyle={styles.input}
+          trailing={!isTextLarge && microphoneButton}
+          inputStyle={isTextLarge ? styles.tallInput : styles.input}
           onChangeText={text => updateResponse({text})}
           onSubmitEditing={() => canCheck && checkResponse()}
         />
+        {isTextLarge && microphoneButton}
       </Card>
       {failureStatus && !attempt && <SpeechNotice status={failureStatus} />}
       {showsModelAnswer && (
@@ -128,6 +144,7 @@ const ConversationQuestionStep = ({step, onContinue}) => {
 const styles = StyleSheet.create({
   prompt: {maxWidth: '100%'},
   input: {minHeight: 100},
+  tallInput: {minHeight: 180},
   modelAnswer: {paddingVertical: spacing.lg},
 });
 

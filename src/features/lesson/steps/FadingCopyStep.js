@@ -19,7 +19,9 @@ import CheckFooter from './CheckFooter.js';
 import {getSentenceVariant, getWordSegments} from './sentenceDisplay.js';
 import StepLayout from './StepLayout.js';
 import {useAutoPlay} from './useAutoPlay.js';
+import {useAutoScroll} from './useAutoScroll.js';
 import {useCopyTries} from './useCopyTries.js';
+import {useStepScroll} from './useStepScroll.js';
 
 const TRY_COUNT = GUIDE_OPACITIES.length;
 const SUCCESS_MESSAGES = [
@@ -76,6 +78,8 @@ const FadingCopyStep = ({step, onContinue}) => {
     onChange: (changes, method) => setText(changes.text, method),
     onCheck: checkTry,
   });
+  const {scrollToMainContent, scrollProps} = useStepScroll();
+  useAutoScroll(tryResult !== null, scrollToMainContent);
   useAutoPlay(clip, isAnswered);
 
   const opacity = GUIDE_OPACITIES[tryIndex];
@@ -104,7 +108,8 @@ const FadingCopyStep = ({step, onContinue}) => {
     <StepLayout
       caption={`Copying · Try ${tryIndex + 1} of ${TRY_COUNT}`}
       title={opacity === 0 ? 'Write it from memory' : 'Copy this sentence'}
-      footer={footer}>
+      footer={footer}
+      {...scrollProps}>
       <Card>
         {tryResult ? (
           <>

@@ -3,15 +3,20 @@ import AppText from '../../../components/AppText.js';
 import AudioButtons from '../../../components/AudioButtons.js';
 import Card from '../../../components/Card.js';
 import Row from '../../../components/Row.js';
-import {createStylesHook, spacing} from '../../../theme/index.js';
+import {
+  createStylesHook,
+  spacing,
+  useIsTextLarge,
+} from '../../../theme/index.js';
 
 /** A text under a heading, with buttons that play all of its clips. */
 const PassageCard = ({title, subtitle, clips, children}) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card style={styles.card}>
-      <Row style={styles.heading}>
-        <View style={styles.titles}>
+      <Row isWrapped={isTextLarge} style={styles.heading}>
+        <View style={isTextLarge ? styles.wideTitles : styles.titles}>
           <AppText variant="bodyBold">{title}</AppText>
           <AppText variant="caption">{subtitle}</AppText>
         </View>
@@ -32,6 +37,7 @@ const useStyles = createStylesHook(colors =>
       borderBottomColor: colors.border,
     },
     titles: {flex: 1},
+    wideTitles: {width: '100%'},
   }),
 );
 

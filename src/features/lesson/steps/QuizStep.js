@@ -1,18 +1,17 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.js';
-import Button from '../../../components/Button.js';
-import Footer from '../../../components/Footer.js';
 import {getQuizQuestions} from '../../../domain/quiz.js';
 import {playResultHaptic} from '../../../services/haptics.js';
 import {spacing} from '../../../theme/index.js';
 import AttemptFeedback from './AttemptFeedback.js';
 import CheckFooter from './CheckFooter.js';
 import QuizOption from './QuizOption.js';
+import ScrollFooter from './ScrollFooter.js';
 import StepLayout from './StepLayout.js';
-import {useIsScrolledToEnd} from './useIsScrolledToEnd.js';
-import {useScrollToEnd} from './useScrollToEnd.js';
+import {useAutoScroll} from './useAutoScroll.js';
 import {useStepAttempts} from './useStepAttempts.js';
+import {useStepScroll} from './useStepScroll.js';
 
 // choices[n] lists the checked option indexes of question n, in order.
 const EMPTY_RESPONSE = {choices: []};
@@ -47,9 +46,10 @@ const QuizStep = ({step, caption, title, onContinue, children}) => {
   );
   const [selectedIndex, setSelectedIndex] = useState(null);
   const [showsFeedback, setShowsFeedback] = useState(isAnswered);
-  const scrollRef = useScrollToEnd(showsFeedback ? 'feedback' : questionIndex);
-
-  const {isScrolledToEnd, scrollProps} = useIsScrolledToEnd();
+  const {isMainContentVisible, scrollToMainContent, scrollToEnd, scrollProps} =
+    useStepScroll();
+  useAutoScroll(showsFeedback, scrollToEnd);
+  useAutoScroll(!isAnswered && questionIndex, scrollToMainContent);
 
   const checkSelection = () => {
     const choices = [...response.choices];
@@ -106,19 +106,13 @@ const QuizStep = ({step, caption, title, onContinue, children}) => {
   );
 
   const answerFooter =
-    isScrolledToEnd || selectedIndex !== null ? (
+    isMainContentVisible || selectedIndex !== null ? (
       <CheckFooter
         isDisabled={selectedIndex === null}
         onCheck={checkSelection}
       />
     ) : (
-      <Footer>
-        <Button
-          label="Go to the question"
-          icon="arrow-down"
-          onPress={() => scrollRef.current.scrollToEnd()}
-        />
-      </Footer>
+      <ScrollFooter label="Go to the question" onPress={scrollToMainContent} />
     );
 
   const canContinue = isAnswered || isSolved(questionIndex);
@@ -141,9 +135,8 @@ const QuizStep = ({step, caption, title, onContinue, children}) => {
       caption={caption}
       title={title}
       footer={footer}
-      scrollRef={scrollRef}
+      topContent={children}
       {...scrollProps}>
-      {children}
       {isAnswered
         ? questions.map(renderQuestion)
         : renderQuestion(questions[questionIndex], questionIndex)}

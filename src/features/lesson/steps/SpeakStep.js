@@ -18,8 +18,9 @@ import ListeningFooter from './ListeningFooter.js';
 import {getSentenceVariant, getWordSegments} from './sentenceDisplay.js';
 import StepLayout from './StepLayout.js';
 import {useAutoPlay} from './useAutoPlay.js';
-import {useScrollToEnd} from './useScrollToEnd.js';
+import {useAutoScroll} from './useAutoScroll.js';
 import {useStepAttempts} from './useStepAttempts.js';
+import {useStepScroll} from './useStepScroll.js';
 
 const EMPTY_RESPONSE = {transcript: ''};
 const BLOCKING_STATUSES = ['denied', 'offline', 'unavailable', 'failed'];
@@ -61,7 +62,8 @@ const SpeakStep = ({step, onContinue, onSkipSpeaking}) => {
   });
   const {isListening, liveTranscript, failureStatus, recordingUri} =
     speechInput;
-  const scrollRef = useScrollToEnd(attempt);
+  const {scrollToMainContent, scrollProps} = useStepScroll();
+  useAutoScroll(attempt ?? failureStatus, scrollToMainContent);
   useAutoPlay(clip, isAnswered);
 
   const speechResult =
@@ -126,7 +128,7 @@ const SpeakStep = ({step, onContinue, onSkipSpeaking}) => {
       caption="Speaking"
       title="Say this sentence"
       footer={renderFooter()}
-      scrollRef={scrollRef}>
+      {...scrollProps}>
       {failureStatus && <SpeechNotice status={failureStatus} />}
       <Card>
         {speechResult ? (

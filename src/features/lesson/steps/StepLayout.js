@@ -6,16 +6,27 @@ import {useStopOnLeave} from '../../../components/useStopOnLeave.js';
 import {useServices} from '../../../services/ServicesContext.js';
 import {spacing} from '../../../theme/index.js';
 
-const StepLayout = ({caption, title, children, ...bodyProps}) => {
+/** topContent goes between the title and children; useStepScroll can scroll past it. */
+const StepLayout = ({
+  caption,
+  title,
+  topContent,
+  onTopLayout,
+  children,
+  ...bodyProps
+}) => {
   useStopOnLeave(useServices().audioPlayer.stop);
   return (
     <FormBody {...bodyProps}>
       <Appear from="right" style={styles.content}>
-        <View>
-          <AppText variant="caption">{caption}</AppText>
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
+        <View style={styles.content} onLayout={onTopLayout}>
+          <View>
+            <AppText variant="caption">{caption}</AppText>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+          </View>
+          {topContent}
         </View>
         {children}
       </Appear>

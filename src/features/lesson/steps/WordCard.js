@@ -11,8 +11,7 @@ const MAX_DISPLAY_WORD_LENGTH = 10;
 
 const WordCard = ({word, isCovered, onUncover}) => {
   const styles = useStyles();
-  const variant =
-    word.text.length <= MAX_DISPLAY_WORD_LENGTH ? 'display' : 'title';
+  const isLongWord = word.text.length > MAX_DISPLAY_WORD_LENGTH;
   return (
     <Card style={styles.card}>
       <Tag label={word.partOfSpeech} />
@@ -22,13 +21,13 @@ const WordCard = ({word, isCovered, onUncover}) => {
           aria-hidden={isCovered}
           style={[styles.answer, isCovered && styles.hidden]}>
           <AppText
-            variant={variant}
+            variant={isLongWord ? 'title' : 'display'}
             isCentered
             adjustsFontSizeToFit
             numberOfLines={word.text.split(' ').length}>
             {word.text}
           </AppText>
-          <AppText variant="ipaLarge" isCentered>
+          <AppText variant={isLongWord ? 'ipa' : 'ipaLarge'} isCentered>
             /{word.ipa}/
           </AppText>
           <Tag label={`≈ ${word.synonym}`} style={styles.synonym} />
@@ -39,7 +38,7 @@ const WordCard = ({word, isCovered, onUncover}) => {
             onPress={onUncover}
             style={[StyleSheet.absoluteFill, styles.cover]}>
             <Icon icon="eye" color="link" size={28} />
-            <AppText variant="bodyBold" color="link">
+            <AppText variant="bodyBold" color="link" isCentered>
               Show the word
             </AppText>
           </Touchable>
@@ -62,6 +61,7 @@ const useStyles = createStylesHook(colors =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xs,
+      paddingHorizontal: spacing.sm,
       borderRadius: radii.listItem,
       backgroundColor: colors.surfaceVariant,
     },

@@ -11,10 +11,12 @@ import {
 } from '../../handwriting/index.js';
 import AttemptFeedback from './AttemptFeedback.js';
 import CheckFooter from './CheckFooter.js';
+import ScrollFooter from './ScrollFooter.js';
 import StepLayout from './StepLayout.js';
 import {useAutoPlay} from './useAutoPlay.js';
-import {useScrollToEnd} from './useScrollToEnd.js';
+import {useAutoScroll} from './useAutoScroll.js';
 import {useStepAttempts} from './useStepAttempts.js';
+import {useStepScroll} from './useStepScroll.js';
 import WordCard from './WordCard.js';
 
 // Once the word is written, method says how: "pencil" or "typed".
@@ -45,7 +47,9 @@ const WordIntroStep = ({step, onContinue}) => {
   const addHandwritingSample = useAppStore(state => state.addHandwritingSample);
   const [isCovered, setIsCovered] = useState(false);
   const synonymInputRef = useRef(null);
-  const scrollRef = useScrollToEnd(attempt);
+  const {isMainContentVisible, scrollToMainContent, scrollToEnd, scrollProps} =
+    useStepScroll();
+  useAutoScroll(attempt, scrollToEnd);
   useAutoPlay(word.clip, isAnswered);
 
   const isWordRight = checkWord(word.text, response.text);
@@ -80,6 +84,18 @@ const WordIntroStep = ({step, onContinue}) => {
     onStrokeStart: () => setIsCovered(true),
   });
 
+  const hasStartedWriting = isCovered || response.text !== '';
+  const answerFooter =
+    isMainContentVisible || hasStartedWriting || isAnswered ? (
+      <CheckFooter
+        isDisabled={!canCheck}
+        onCheck={form.requestCheck}
+        onContinue={isAnswered && onContinue}
+      />
+    ) : (
+      <ScrollFooter label="Start writing" onPress={scrollToMainContent} />
+    );
+
   const footer = attempt ? (
     <AttemptFeedback
       isCorrect={attempt.correct}
@@ -89,11 +105,7 @@ const WordIntroStep = ({step, onContinue}) => {
       onContinue={isAnswered && onContinue}
     />
   ) : (
-    <CheckFooter
-      isDisabled={!canCheck}
-      onCheck={form.requestCheck}
-      onContinue={isAnswered && onContinue}
-    />
+    answerFooter
   );
 
   return (
@@ -101,12 +113,14 @@ const WordIntroStep = ({step, onContinue}) => {
       caption={`New word ${wordNumber} of ${getLesson(step.lessonId).wordIds.length}`}
       title="Listen, then write it"
       footer={footer}
-      scrollRef={scrollRef}>
-      <WordCard
-        word={word}
-        isCovered={isCovered && !attempt}
-        onUncover={() => setIsCovered(false)}
-      />
+      topContent={
+        <WordCard
+          word={word}
+          isCovered={isCovered && !attempt}
+          onUncover={() => setIsCovered(false)}
+        />
+      }
+      {...scrollProps}>
       <WritingCard form={form} isReadOnly={attempt?.correct}>
         <WritingField
           label="Write the word"

@@ -11,8 +11,9 @@ import CheckFooter from './CheckFooter.js';
 import EmailChecklist from './EmailChecklist.js';
 import PassageCard from './PassageCard.js';
 import StepLayout from './StepLayout.js';
-import {useScrollToEnd} from './useScrollToEnd.js';
+import {useAutoScroll} from './useAutoScroll.js';
 import {useStepAttempts} from './useStepAttempts.js';
+import {useStepScroll} from './useStepScroll.js';
 
 const EMPTY_RESPONSE = {text: ''};
 
@@ -55,7 +56,8 @@ const WriteEmailStep = ({step, onContinue}) => {
   } = useStepAttempts(step, EMPTY_RESPONSE);
   const emailResult = checkEmail(emailTask, response.text);
   const showsModelAnswer = attempt !== null && isAnswered;
-  const scrollRef = useScrollToEnd(showsModelAnswer);
+  const {scrollToMainContent, scrollProps} = useStepScroll();
+  useAutoScroll(showsModelAnswer, scrollToMainContent);
 
   const footer = attempt ? (
     <AttemptFeedback
@@ -73,12 +75,8 @@ const WriteEmailStep = ({step, onContinue}) => {
     />
   );
 
-  return (
-    <StepLayout
-      caption="Writing"
-      title="Write an email"
-      footer={footer}
-      scrollRef={scrollRef}>
+  const editor = (
+    <>
       <Card>
         <AppText color="textPrimary">{emailTask.task}</AppText>
         <TextField
@@ -94,6 +92,16 @@ const WriteEmailStep = ({step, onContinue}) => {
         />
       </Card>
       <EmailChecklist emailTask={emailTask} emailResult={emailResult} />
+    </>
+  );
+
+  return (
+    <StepLayout
+      caption="Writing"
+      title="Write an email"
+      footer={footer}
+      topContent={editor}
+      {...scrollProps}>
       {showsModelAnswer ? (
         <ModelEmail {...emailTask} />
       ) : (
