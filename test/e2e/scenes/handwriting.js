@@ -8,7 +8,7 @@ const LONG_COPY_STEP = {...COPY_STEP, lessonId: 'technology-c2-3', tier: 'pro'};
 
 const createScene = (name, {query, simulation = {}, prepare} = {}) => ({
   name: `handwriting-${name}`,
-  devices: ['tablet'],
+  devices: ['tablet', 'landscape'],
   query: {scenario: 'midLesson', stepIndex: 0, ...query},
   async prepare(page) {
     await setHandwritingSimulation(page, simulation);
@@ -31,6 +31,12 @@ const checkWord = text => async page => {
 export const scenes = [
   createScene('word'),
   createScene('word-read', {prepare: writeText(WORD, 'budget')}),
+  createScene('word-unreadable', {
+    prepare: async page => {
+      await writeByHand(page, WORD, '');
+      await page.getByText(/^We can’t read that yet/).waitFor();
+    },
+  }),
   createScene('word-right', {prepare: checkWord('budget')}),
   createScene('word-wrong', {prepare: checkWord('budjet')}),
   createScene('failed', {

@@ -46,12 +46,17 @@ const speak = (transcript, status) => async page => {
   await endSpeech(page, status);
 };
 
-async function copyThreeTimes(page) {
-  for (let tryIndex = 0; tryIndex < 3; tryIndex += 1) {
-    await checkText('Write the sentence', 'we spend too much on taxis')(page);
+const copySentence = checkText(
+  'Write the sentence',
+  'we spend too much on taxis',
+);
+
+const finishCopyTries = tryCount => async page => {
+  for (let tryIndex = 0; tryIndex < tryCount; tryIndex += 1) {
+    await copySentence(page);
     await pressButton(page, 'Next try');
   }
-}
+};
 
 async function finishLesson(page) {
   await checkText(/^To:/, EMAIL_TEXT)(page);
@@ -76,11 +81,16 @@ export const scenes = [
   ),
   createScene('word-right', 0, checkWord('budget', 'funds')),
   createScene('word-wrong', 0, checkWord('budjet', 'funds')),
+  createScene('word-longest', 1, undefined, {
+    lessonId: 'design-c1-5',
+    tier: 'pro',
+  }),
   createScene('speak', 7),
   createScene('speak-listening', 7, async page => {
     await pressButton(page, 'Tap to speak');
     await hearSpeech(page, 'we need to');
   }),
+  createScene('speak-right', 7, speak('we need to cut costs')),
   createScene('speak-almost', 7, speak('we need to cut coats')),
   createScene('speak-wrong', 7, speak('we need a cat')),
   createScene('speak-silent', 7, speak('')),
@@ -94,8 +104,19 @@ export const scenes = [
     6,
     checkText('Write the sentence', 'We spent to much on taxis'),
   ),
-  createScene('copy-no-guide', 6, copyThreeTimes),
+  createScene('copy-right', 6, copySentence),
+  createScene('copy-no-guide', 6, finishCopyTries(3)),
   createScene('question', 10),
+  createScene('question-listening', 10, async page => {
+    await pressButton(page, 'Say your answer');
+    await hearSpeech(page, 'we need to');
+  }),
+  createScene(
+    'question-denied',
+    10,
+    page => pressButton(page, 'Say your answer'),
+    {permission: 'denied'},
+  ),
   createScene(
     'question-right',
     10,
@@ -107,11 +128,16 @@ export const scenes = [
     checkText('Your answer', 'My team is nice'),
   ),
   createScene('context', 12, page => pressButton(page, /^Luis: Hi/)),
+  createScene('context-email', 12, undefined, {lessonId: 'finance-a1-2'}),
+  createScene('context-selected', 12, page =>
+    pressControl(page, 'radio', '$100'),
+  ),
   createScene('context-wrong', 12, checkOption('$300')),
   createScene('dialogue-right', 13, checkOption('Cheap chairs break.')),
   createScene('email', 14, page =>
     enterText(page, /^To:/, 'Hi Ms. Novak,\nWe spend a lot on paper.'),
   ),
+  createScene('email-wrong', 14, checkText(/^To:/, 'Hi Ms. Novak,')),
   createScene('email-right', 14, checkText(/^To:/, EMAIL_TEXT)),
   createScene('summary', 14, finishLesson),
   createScene('summary-skipped', 14, finishWithSkippedStep),

@@ -144,7 +144,7 @@ const ConversationQuestionStep = ({step, onContinue}) => {
 const styles = StyleSheet.create({
   prompt: {maxWidth: '100%'},
   input: {minHeight: 100},
-  tallInput: {minHeight: 180},
+  tallInput: {minHeight: 228},
   modelAnswer: {paddingVertical: spacing.lg},
 });
 
