@@ -1,7 +1,8 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText.js';
 import BottomSheet from '../../components/BottomSheet.js';
 import KeyPhraseList from '../../components/KeyPhraseList.js';
+import {spacing} from '../../theme/index.js';
 import CaseDetails from './CaseDetails.js';
 
 // A call owns the speaker and the microphone, so its phrases are text only.
@@ -18,7 +19,7 @@ const renderSilentPhrase = ({purpose, clip}) => (
 const CaseSheet = ({coachCase, turns, onClose}) => (
   <BottomSheet title="Your case" onClose={onClose}>
     <CaseDetails coachCase={coachCase} turns={turns} />
-    <AppText variant="subheading" role="heading">
+    <AppText variant="subheading" role="heading" style={styles.heading}>
       Useful phrases
     </AppText>
     {coachCase.mode === 'chat' ? (
@@ -28,5 +29,9 @@ const CaseSheet = ({coachCase, turns, onClose}) => (
     )}
   </BottomSheet>
 );
+
+const styles = StyleSheet.create({
+  heading: {marginTop: spacing.md},
+});
 
 export default CaseSheet;

@@ -15,7 +15,7 @@ const MIN_HEIGHT_FOR_LARGE_PORTRAIT = 700;
 
 /**
  * The character, then lead, the case and children. notice and footnote sit above
- * actions; with large text they scroll, at the start and the end of the content.
+ * action; with large text they scroll, at the start and the end of the content.
  */
 const BriefLayout = ({
   coachCase,
@@ -24,7 +24,7 @@ const BriefLayout = ({
   lead,
   notice,
   footnote,
-  actions,
+  action,
   children,
 }) => {
   const {height, fontScale} = useWindowDimensions();
@@ -46,7 +46,7 @@ const BriefLayout = ({
         <Footer>
           {!isTextLarge && notice}
           {!isTextLarge && footnote}
-          {actions}
+          {action}
         </Footer>
       }>
       {isTextLarge && notice}

@@ -115,15 +115,12 @@ const CaseBrief = ({coachCase, session, wasCallSilent}) => {
         )
       }
       footnote={
-        !problem &&
-        !canEnd && (
-          <AppText variant="caption" isCentered>
-            {getStartHint(coachCase)}
-          </AppText>
-        )
-      }
-      actions={
         <>
+          {!problem && !canEnd && (
+            <AppText variant="caption" isCentered>
+              {getStartHint(coachCase)}
+            </AppText>
+          )}
           {!blockingProblem && canEnd && (
             <Button
               label="End and get my score"
@@ -131,14 +128,16 @@ const CaseBrief = ({coachCase, session, wasCallSilent}) => {
               onPress={endSession}
             />
           )}
-          <Button
-            label={START_LABELS[status]}
-            icon={COACH_MODE_ICONS[mode]}
-            isDisabled={blockingProblem !== null}
-            isLoading={!usage && !blockingProblem}
-            onPress={handleStart}
-          />
         </>
+      }
+      action={
+        <Button
+          label={START_LABELS[status]}
+          icon={COACH_MODE_ICONS[mode]}
+          isDisabled={blockingProblem !== null}
+          isLoading={!usage && !blockingProblem}
+          onPress={handleStart}
+        />
       }>
       <Card>
         <AppText variant="subheading" role="heading">

@@ -51,7 +51,7 @@ const CoachUpsell = ({coachCase}) => {
           You don’t need this bonus to finish the lesson.
         </AppText>
       }
-      actions={
+      action={
         <Button
           label="Get Pro + AI"
           onPress={() =>

@@ -6,7 +6,7 @@ import Footer from '../../../components/Footer.js';
 import Row from '../../../components/Row.js';
 import {useAnnouncement} from '../../../components/useAnnouncement.js';
 import {useIsOnline} from '../../../services/useIsOnline.js';
-import {spacing, useIsTextLarge} from '../../../theme/index.js';
+import {spacing} from '../../../theme/index.js';
 import CallControls from './CallControls.js';
 
 function getHintText({hint, turnMode}) {
@@ -24,7 +24,6 @@ function getHintText({hint, turnMode}) {
 const CallFooter = ({call, controller}) => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isTextLarge = useIsTextLarge();
   const hintText = getHintText(call);
   useAnnouncement(call.phase === 'recording' ? null : hintText);
 
@@ -40,7 +39,7 @@ const CallFooter = ({call, controller}) => {
           />
           <Button
             label="Retry"
-            icon={isTextLarge ? undefined : 'phone'}
+            icon="phone"
             isDisabled={!isOnline}
             onPress={controller.retryCall}
             style={styles.button}

@@ -16,6 +16,7 @@ import {
 import CharacterPortrait from '../CharacterPortrait.js';
 
 const MIN_HEIGHT_FOR_FULL_STAGE = 720;
+const MIN_HEIGHT_FOR_CENTERED_STAGE = 1000;
 const PORTRAIT_SIZE = 104;
 const RING_WIDTH = 13;
 // The player reports no level, so the meter repeats these while the character speaks.
@@ -79,7 +80,11 @@ const CallStage = ({coachCase, phase, level}) => {
   }
 
   return (
-    <View style={styles.stage}>
+    <View
+      style={[
+        styles.stage,
+        height >= MIN_HEIGHT_FOR_CENTERED_STAGE && styles.centeredStage,
+      ]}>
       <View style={styles.outerRing}>
         <View style={[StyleSheet.absoluteFill, styles.outerFill]} />
         <View style={styles.innerRing}>
@@ -108,6 +113,7 @@ const useStyles = createStylesHook(colors =>
       gap: spacing.xs,
       paddingBottom: spacing.sm,
     },
+    centeredStage: {flex: 1, justifyContent: 'center'},
     outerRing: {padding: RING_WIDTH, marginBottom: spacing.sm},
     outerFill: {
       ...getTileShape(PORTRAIT_SIZE * 0.36 + 2 * RING_WIDTH),

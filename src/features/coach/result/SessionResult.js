@@ -6,6 +6,7 @@ import Footer from '../../../components/Footer.js';
 import Icon from '../../../components/Icon.js';
 import LearningTimer from '../../../components/LearningTimer.js';
 import ListItem from '../../../components/ListItem.js';
+import Row from '../../../components/Row.js';
 import ScreenFrame from '../../../components/ScreenFrame.js';
 import {formatCount} from '../../../domain/text/formatText.js';
 import {contentColumn, spacing} from '../../../theme/index.js';
@@ -56,7 +57,11 @@ const SessionResult = ({coachCase, session, isNew}) => {
       <ListItem
         title={`Your ${coachCase.mode} with ${coachCase.characterName}`}
         subtitle={formatCount(session.turns.length, 'message')}
-        leading={<CharacterPortrait coachCase={coachCase} size={44} />}
+        leading={
+          <Row>
+            <CharacterPortrait coachCase={coachCase} size={44} />
+          </Row>
+        }
         trailing={
           <Icon
             icon={isTranscriptOpen ? 'chevron-up' : 'chevron-down'}
