@@ -125,7 +125,7 @@ const ConversationQuestionStep = ({step, onContinue}) => {
           readOnly={isListening || attempt?.correct}
           status={attempt && (attempt.correct ? 'right' : 'wrong')}
           trailing={!isTextLarge && microphoneButton}
-          inputStyle={isTextLarge ? styles.tallInput : styles.input}
+          inputStyle={isTextLarge && !attempt ? styles.tallInput : styles.input}
           onChangeText={text => updateResponse({text})}
           onSubmitEditing={() => canCheck && checkResponse()}
         />
