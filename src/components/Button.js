@@ -26,6 +26,7 @@ const Button = ({
   variant = 'primary',
   isDisabled,
   isLoading,
+  isLabelCentered = true,
   style,
   ...touchableProps
 }) => {
@@ -52,7 +53,7 @@ const Button = ({
       <AppText
         variant={variant === 'link' ? 'bodyBold' : 'subheading'}
         color={labelColor}
-        isCentered>
+        isCentered={isLabelCentered}>
         {label}
       </AppText>
     </Touchable>

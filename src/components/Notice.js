@@ -39,6 +39,7 @@ const Notice = ({
           <Button
             variant="link"
             label={actionLabel}
+            isLabelCentered={false}
             onPress={onAction}
             style={styles.action}
           />
