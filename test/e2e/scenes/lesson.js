@@ -105,6 +105,7 @@ export const scenes = [
     checkText('Write the sentence', 'We spent to much on taxis'),
   ),
   createScene('copy-right', 6, copySentence),
+  createScene('copy-faded', 6, finishCopyTries(1)),
   createScene('copy-no-guide', 6, finishCopyTries(3)),
   createScene('question', 10),
   createScene('question-listening', 10, async page => {
