@@ -33,7 +33,7 @@ const SettingsScreen = () => {
             <DataSection />
             <AboutSection />
           </>
-        )}{' '}
+        )}
       </ScrollView>
     </ScreenFrame>
   );
