@@ -29,7 +29,7 @@ const DataSection = () => {
 
   return (
     <>
-      <SettingsSection title="Your data" notice={notice}>
+      <SettingsSection title="Your data" lead={notice}>
         {providerName && (
           <SettingsRow
             icon="shield-off"
