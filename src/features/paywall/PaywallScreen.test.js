@@ -196,6 +196,16 @@ test('a downgrade keeps Pro + AI until the renewal', async () => {
   expect((await readStoredState()).entitlement.tier).toBe('proAI');
 });
 
+test('Done closes the Paywall after a scheduled plan change', async () => {
+  const {pressButton} = await openFromSettings('proAI');
+  await pressRadio(/^Pro,/);
+  await pressButton('Change plan');
+
+  await pressButton('Done');
+
+  expect(screen.queryByText('Your plan will change')).toBeNull();
+});
+
 test('a plan that expired since the last check can be bought again', async () => {
   // Without store updates, only opening the Paywall reveals the expiry.
   jest.spyOn(services.billing, 'subscribeToUpdates').mockReturnValue(() => {});

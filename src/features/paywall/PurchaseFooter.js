@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Footer from '../../components/Footer.js';
@@ -7,7 +8,7 @@ import {TIER_NAMES, formatPrice} from './planText.js';
 const RENEWAL_TEXT = 'Renews until you cancel.';
 
 /** Returns the button's label and the billing terms that go below it. */
-function getPurchaseText(offer, currentTier, isCurrent) {
+function getPurchaseText(offer, currentTier, {isCurrent, isScheduled}) {
   if (!offer.displayPrice) {
     return {label: 'Getting prices…', terms: RENEWAL_TEXT};
   }
@@ -15,6 +16,9 @@ function getPurchaseText(offer, currentTier, isCurrent) {
     return {label: 'Manage subscription', terms: 'This is your current plan.'};
   }
   const price = formatPrice(offer);
+  if (isScheduled) {
+    return {label: 'Done', terms: `${price} from your next renewal.`};
+  }
   if (offer.trialDayCount > 0) {
     return {
       label: `Start ${offer.trialDayCount}-day free trial`,
@@ -41,8 +45,25 @@ const PurchaseFooter = ({
   billingActions,
   children,
 }) => {
-  const {activeAction, purchasePlan, manageSubscription} = billingActions;
-  const {label, terms} = getPurchaseText(offer, currentTier, isCurrent);
+  const navigation = useNavigation();
+  const {activeAction, scheduledPlan, purchasePlan, manageSubscription} =
+    billingActions;
+  const isScheduled =
+    scheduledPlan?.tier === offer.tier && scheduledPlan.period === offer.period;
+  const {label, terms} = getPurchaseText(offer, currentTier, {
+    isCurrent,
+    isScheduled,
+  });
+
+  function handlePress() {
+    if (isCurrent) {
+      manageSubscription();
+    } else if (isScheduled) {
+      navigation.goBack();
+    } else {
+      purchasePlan(offer);
+    }
+  }
 
   return (
     <Footer>
@@ -50,7 +71,7 @@ const PurchaseFooter = ({
         label={activeAction === 'purchase' ? 'Waiting for the store…' : label}
         isLoading={!offer.displayPrice || activeAction === 'purchase'}
         isDisabled={activeAction === 'restore'}
-        onPress={isCurrent ? manageSubscription : () => purchasePlan(offer)}
+        onPress={handlePress}
       />
       <AppText variant="caption" isCentered>
         {terms}

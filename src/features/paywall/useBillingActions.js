@@ -19,12 +19,14 @@ function getErrorNotice(error, actionName) {
 /**
  * Runs one store request at a time. activeAction is "purchase", "restore",
  * "manage" or null, and notice holds the Notice props of the last outcome.
+ * scheduledPlan is the {tier, period} that a purchase deferred to the renewal, or null.
  */
 export function useBillingActions() {
   const {billing, networkMonitor} = useServices();
   const {applyStoreResult} = useStoreApi().getState();
   const [activeAction, setActiveAction] = useState(null);
   const [notice, setNotice] = useState(null);
+  const [scheduledPlan, setScheduledPlan] = useState(null);
   // The second press of a double tap can arrive before the next render.
   const isRunningRef = useRef(false);
 
@@ -49,12 +51,16 @@ export function useBillingActions() {
   return {
     activeAction,
     notice,
+    scheduledPlan,
 
     purchasePlan: ({tier, period}) =>
       runAction('purchase', async () => {
         const entitlement = await billing.purchase(tier, period);
         applyStoreResult(entitlement);
-        return entitlement.tier === tier && entitlement.period === period
+        const isActive =
+          entitlement.tier === tier && entitlement.period === period;
+        setScheduledPlan(isActive ? null : {tier, period});
+        return isActive
           ? getActivePlanNotice(tier)
           : BILLING_NOTICES.changeScheduled;
       }),
