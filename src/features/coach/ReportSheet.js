@@ -32,16 +32,18 @@ const ReportSheet = ({session, text, onClose}) => {
         </>
       ) : (
         <>
-          <AppText>
-            Is it rude, unsafe or wrong? We get only this message, not your
-            other messages.
-          </AppText>
-          {hasFailed && (
+          {hasFailed ? (
             <Notice
               tone="error"
+              icon="triangle-alert"
               title="The report was not sent"
               message="Please try again later."
             />
+          ) : (
+            <AppText>
+              Is it rude, unsafe or wrong? We get only this message, not your
+              other messages.
+            </AppText>
           )}
           <Button
             label="Send report"

@@ -40,7 +40,15 @@ function getStartHint({mode, characterName}) {
 }
 
 function getStatusNotice(session, mode, wasCallSilent) {
-  if (getReopenStatus(session) === 'failed') {
+  const status = getReopenStatus(session);
+  if (status === 'paused') {
+    return {
+      icon: 'clock',
+      title: `Your ${mode} is paused`,
+      message: 'Your conversation is saved.',
+    };
+  }
+  if (status === 'failed') {
     return {
       title: `Your ${mode} stopped`,
       message: getRetryMessage(session, mode),

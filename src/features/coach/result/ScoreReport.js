@@ -40,7 +40,7 @@ const ScoreReport = ({coachCase, session, isNew}) => {
 
   return (
     <>
-      <View style={styles.summary}>
+      <View style={[styles.summary, isNew && styles.belowBanner]}>
         <View>
           <ProgressRing
             progress={score / MAX_SCORE}
@@ -98,6 +98,8 @@ const ScoreReport = ({coachCase, session, isNew}) => {
 
 const styles = StyleSheet.create({
   summary: {alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm},
+  // This screen has no header, so an achievement's banner would cover the score.
+  belowBanner: {paddingTop: spacing.xxl + spacing.xl},
   words: {justifyContent: 'center'},
 });
 
