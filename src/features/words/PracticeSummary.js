@@ -17,12 +17,13 @@ import {playResultHaptic} from '../../services/haptics.js';
 import {selectUnlockedWord} from '../../store/slices/wordsSlice.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import {useTodayDate} from '../../store/useTodayDate.js';
-import {spacing} from '../../theme/index.js';
+import {spacing, useIsTextLarge} from '../../theme/index.js';
 import {formatDueDate} from './formatDueDate.js';
 import {getUnlockedWords} from './unlockedWords.js';
 
 const PracticeSummary = ({results, onPracticeMore}) => {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const wordsByLessonId = useAppStore(state => state.wordsByLessonId);
   const todayDate = useTodayDate();
   const {records} = getUnlockedWords({wordsByLessonId});
@@ -57,7 +58,7 @@ const PracticeSummary = ({results, onPracticeMore}) => {
     <Footer>
       {dueCount > 0 && (
         <Button
-          variant="surface"
+          variant="link"
           label={`Practice ${formatCount(dueCount, 'more word')}`}
           onPress={onPracticeMore}
         />
@@ -68,10 +69,12 @@ const PracticeSummary = ({results, onPracticeMore}) => {
 
   return (
     <ScreenBody footer={footer}>
-      <Appear from="center">
-        <Illustration icon="layers" />
-        <Confetti />
-      </Appear>
+      {!isTextLarge && (
+        <Appear from="center">
+          <Illustration icon="layers" />
+          <Confetti />
+        </Appear>
+      )}
       <View style={styles.group}>
         <AppText variant="title" role="heading" isCentered>
           Practice finished!
