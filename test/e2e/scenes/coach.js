@@ -1,7 +1,11 @@
-import {MAX_CHAT_TURN_COUNT} from '../../../protocol/limits.js';
+import {
+  MAX_CHAT_TURN_COUNT,
+  MAX_SESSION_EVALUATION_COUNT,
+} from '../../../protocol/limits.js';
 import {
   CALL_QUERY,
   CHAT_QUERY,
+  dispatchBackAction,
   holdToTalk,
   openCase,
   sendMessage,
@@ -55,6 +59,16 @@ function overrideResult(page, coachUrl, resultFields) {
   });
 }
 
+// Evaluations whose responses never reach the app still count toward the limit.
+function exhaustEvaluations(page, coachUrl) {
+  return page.route(`${coachUrl}/coach/chat`, async route => {
+    for (let index = 0; index < MAX_SESSION_EVALUATION_COUNT; index += 1) {
+      await route.fetch();
+    }
+    await route.continue();
+  });
+}
+
 const createChatScene = (name, prepare, query) => ({
   name: `coach-${name}`,
   query: {...CHAT_QUERY, ...query},
@@ -85,6 +99,18 @@ export const scenes = [
     await page.reload();
     await openCase(page);
     await waitForText(page, 'Your chat stopped');
+  }),
+  createChatScene('brief-paused', async page => {
+    await playChat(page);
+    await pressButton(page, 'Back');
+    await openCase(page);
+    await waitForText(page, 'End and get my score');
+  }),
+  createCallScene('brief-silent-call', async page => {
+    await startSession(page);
+    await waitForText(page, 'Your turn');
+    await pressButton(page, 'Hang up');
+    await waitForText(page, 'No score this time');
   }),
   createChatScene('chat-connecting', async (page, {coachUrl}) => {
     await setDevServerState(page, coachUrl, 'simulation', {delayMs: 12000});
@@ -134,6 +160,13 @@ export const scenes = [
     await pressButton(page, 'Send report');
     await waitForText(page, 'Thanks. We got your report.');
   }),
+  createChatScene('chat-report-failed', async (page, {coachUrl}) => {
+    await page.route(`${coachUrl}/coach/report`, route => route.abort());
+    await startChat(page);
+    await pressButton(page, 'Report this message');
+    await pressButton(page, 'Send report');
+    await waitForText(page, 'The report was not sent');
+  }),
   createChatScene('chat-unsent', async page => {
     await startChat(page);
     await enterText(page, 'Write your reply', 'We can find a cheap hotel.');
@@ -163,6 +196,11 @@ export const scenes = [
     await startSession(page);
     await pressButton(page, 'Show the case');
   }),
+  createCallScene('call-hang-up', async page => {
+    await playCall(page);
+    await dispatchBackAction(page.getByRole('button', {name: 'Hang up'}));
+    await waitForText(page, 'End the call?');
+  }),
   createCallScene('call-last-minute', async (page, {coachUrl}) => {
     await setDevServerState(page, coachUrl, 'usage', {minutesUsed: 59});
     await playCall(page);
@@ -186,7 +224,18 @@ export const scenes = [
     await pressButton(page, 'End');
     await waitForText(page, 'No score yet');
   }),
+  createChatScene('result-scoring-exhausted', async (page, {coachUrl}) => {
+    await playChat(page);
+    await exhaustEvaluations(page, coachUrl);
+    await pressButton(page, 'End');
+    await waitForText(page, 'We can’t score this conversation');
+  }),
   createChatScene('result', page => openResult(page, 'You reached your goal')),
+  createChatScene('result-achievement', async page => {
+    await playChat(page);
+    await pressButton(page, 'End');
+    await page.getByText(/^New achievement/).waitFor();
+  }),
   createChatScene('result-goal-missed', async (page, {coachUrl}) => {
     await overrideResult(page, coachUrl, {score: 54, goalReached: false});
     await openResult(page, 'Good practice');

@@ -53,6 +53,18 @@ export const scenes = [
     },
   },
   {
+    name: 'fluency-session-last-seconds',
+    query: NEW_LEARNER,
+    async prepare(page) {
+      const startTime = Date.now();
+      await page.clock.setFixedTime(startTime);
+      await startSession(page);
+      await hearSpeech(page, getSample('Past simple'));
+      await page.clock.setFixedTime(startTime + 52 * 1000);
+      await page.getByLabel('8 seconds left').waitFor();
+    },
+  },
+  {
     name: 'fluency-session-denied',
     query: {...NEW_LEARNER, permission: 'denied'},
     prepare: page => startSession(page),

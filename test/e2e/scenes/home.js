@@ -1,4 +1,26 @@
+import {LESSONS_PER_LEVEL, LEVELS} from '../../../src/course/fields.js';
 import {enterText, pressButton, pressControl} from '../support/pageActions.js';
+
+const FINANCE_LESSON_IDS = LEVELS.flatMap(level =>
+  Array.from(
+    {length: LESSONS_PER_LEVEL},
+    (_, index) => `finance-${level.toLowerCase()}-${index + 1}`,
+  ),
+);
+
+/** Stores a copy of the first lesson's finished record for every lesson of the field. */
+async function finishField(page) {
+  await page.evaluate(async ([sourceId, ...lessonIds]) => {
+    const {storage} = globalThis.devTools.services;
+    const getKey = lessonId => `deskspeak:lessonsById:${lessonId}`;
+    const json = await storage.getItem(getKey(sourceId));
+    await storage.multiSet(
+      lessonIds.map(id => [getKey(id), json.replaceAll(sourceId, id)]),
+    );
+  }, FINANCE_LESSON_IDS);
+  await page.reload();
+  await page.getByText('You finished this field').waitFor();
+}
 
 async function searchLessons(page, text) {
   await pressButton(page, 'Search lessons');
@@ -21,6 +43,11 @@ export const scenes = [
   },
   {name: 'home-new-learner', query: {scenario: 'newLearner'}},
   {name: 'home-history', query: {scenario: 'history'}},
+  {
+    name: 'home-field-finished',
+    query: {scenario: 'finishedLesson'},
+    prepare: finishField,
+  },
   {
     name: 'home-locked-level',
     query: {scenario: 'midLesson', lessonId: 'project-management-a1-1'},

@@ -50,6 +50,16 @@ export const scenes = [
     prepare: page => openPaywall(page),
   },
   {
+    name: 'paywall-change-scheduled',
+    query: {...FREE_LEARNER, tier: 'proAI'},
+    async prepare(page) {
+      await openPaywall(page);
+      await pressControl(page, 'radio', /^Pro,/);
+      await pressButton(page, 'Change plan');
+      await page.getByText('Your plan will change').waitFor();
+    },
+  },
+  {
     name: 'paywall-loading',
     query: FREE_LEARNER,
     prepare: page => openPaywall(page, {delayMs: SCENE_DELAY_MS}),

@@ -9,7 +9,26 @@ const launchWithStoredValue = (key, value) => async page => {
   await page.getByRole('button').first().waitFor();
 };
 
+const setAppMounted = (page, isAppMounted) =>
+  page.evaluate(state => globalThis.devTools.devStore.setState(state), {
+    isAppMounted,
+  });
+
 export const scenes = [
+  {
+    name: 'recovery-failed-hydration',
+    query: {scenario: 'newLearner'},
+    async prepare(page) {
+      await setAppMounted(page, false);
+      await page.getByRole('button').first().waitFor({state: 'detached'});
+      await page.evaluate(() => {
+        globalThis.devTools.services.storage.getAllKeys = () =>
+          Promise.reject(new Error('Simulated failure of getAllKeys'));
+      });
+      await setAppMounted(page, true);
+      await page.getByText('We can’t open your progress').waitFor();
+    },
+  },
   {
     name: 'recovery-newer-format',
     query: {scenario: 'newLearner'},

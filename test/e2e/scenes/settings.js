@@ -40,6 +40,28 @@ export const scenes = [
       await page.getByText(/^Deskspeak \d/).scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: 'settings-consent-withdrawn',
+    query: {...FREE_LEARNER, tier: 'proAI'},
+    async prepare(page) {
+      await storeCoachConsent(page);
+      await pressSettingsRow(page, /^Stop sharing with the AI coach/);
+      await page.getByText('Sharing is off').waitFor();
+    },
+  },
+  {
+    name: 'settings-reset-failed',
+    query: FREE_LEARNER,
+    async prepare(page) {
+      await pressSettingsRow(page, 'Reset progress');
+      await page.evaluate(() => {
+        globalThis.devTools.services.storage.setItem = () =>
+          Promise.reject(new Error('Simulated failure of setItem'));
+      });
+      await pressButton(page, 'Delete my progress');
+      await page.getByText('We couldn’t reset your progress').waitFor();
+    },
+  },
   ...Object.entries({
     'settings-reset': 'Reset progress',
     'settings-terms': 'Terms',

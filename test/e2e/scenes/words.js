@@ -1,6 +1,9 @@
+import dayjs from 'dayjs';
 import {enterText, pressButton, pressControl} from '../support/pageActions.js';
 
 const FIRST_LESSON_WORDS = ['budget', 'cost', 'spend', 'save', 'cheap'];
+// A full round of 10 missed words, each with its retry.
+const MISSED_ROUND_QUESTION_COUNT = 20;
 
 function openWords(page) {
   return pressControl(page, 'tab', 'My Words');
@@ -80,5 +83,19 @@ export const scenes = [
     await skipQuestion(page);
   }),
   createPracticeScene('summary', 5),
+  {
+    name: 'words-practice-summary-more',
+    query: {scenario: 'history'},
+    async prepare(page) {
+      // After a break, more words are due than one round holds.
+      await page.clock.setSystemTime(dayjs().add(3, 'week').toDate());
+      await page.reload();
+      await startPractice(page, 0);
+      for (let index = 0; index < MISSED_ROUND_QUESTION_COUNT; index += 1) {
+        await skipQuestion(page);
+      }
+      await page.getByText(/^Practice \d+ more words$/).waitFor();
+    },
+  },
   createPracticeScene('done', 5, page => pressButton(page, 'Done')),
 ];

@@ -77,3 +77,20 @@ export async function speakTurn(page) {
   await page.mouse.up();
   await getReplies(page).nth(replyCount).waitFor();
 }
+
+/**
+ * Calls goBack on the screen that contains locator, as Android's back button does.
+ * The preview has no such button, so navigation is read from the screen's React props.
+ */
+export function dispatchBackAction(locator) {
+  return locator.evaluate(element => {
+    const fiberKey = Object.keys(element).find(key =>
+      key.startsWith('__reactFiber'),
+    );
+    let fiber = element[fiberKey];
+    while (!fiber.memoizedProps?.navigation) {
+      fiber = fiber.return;
+    }
+    fiber.memoizedProps.navigation.goBack();
+  });
+}
