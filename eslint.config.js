@@ -56,6 +56,15 @@ export default [
       'ft-flow/use-flow-type': 'off',
       curly: 'error',
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+      'no-restricted-syntax': [
+        'error',
+        {
+          // Neither Jest nor the browser reports this, and a phone does.
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'A string must be inside a Text component.',
+        },
+      ],
     },
   },
   {
