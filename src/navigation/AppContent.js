@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import {useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {StyleSheet, View} from 'react-native';
+import HydrationGate from '../components/HydrationGate.js';
 import {EntitlementSync} from '../features/paywall/index.js';
 import {Celebrations} from '../features/progress/index.js';
 import {RecoveryScreen, StorageAlerts} from '../features/recovery/index.js';
@@ -44,26 +44,14 @@ const AppContent = () => {
   }
   return (
     <ErrorBoundary fallbackRender={renderRecovery}>
-      {/* A partial store saves nothing, so Home takes no touch yet. */}
-      <View
-        collapsable={false}
-        style={[styles.screens, isPartial && styles.inert]}>
-        <RootNavigator />
-      </View>
-      {isReady && (
-        <>
-          <EntitlementSync />
-          <Celebrations />
-          <StorageAlerts />
-        </>
-      )}
+      <RootNavigator />
+      <HydrationGate>
+        <EntitlementSync />
+        <Celebrations />
+        <StorageAlerts />
+      </HydrationGate>
     </ErrorBoundary>
   );
 };
-
-const styles = StyleSheet.create({
-  screens: {flex: 1},
-  inert: {pointerEvents: 'none'},
-});
 
 export default AppContent;

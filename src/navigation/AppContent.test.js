@@ -48,7 +48,7 @@ test('nothing is written while records are still loading', async () => {
   expect(services.storage.writtenEntries).toEqual([]);
 });
 
-test('a tap opens no lesson while records are still loading', async () => {
+test('a lesson takes no answer while records are still loading', async () => {
   const {pressButton} = await launchWithPendingRead();
 
   await pressButton('Start lesson');
@@ -56,13 +56,38 @@ test('a tap opens no lesson while records are still loading', async () => {
   expect(screen.queryByLabelText('Write the word')).toBeNull();
 });
 
-test('a tap opens a lesson once all records have loaded', async () => {
+test('a lesson tapped while records load opens once they have', async () => {
   const {pressButton, pendingRead} = await launchWithPendingRead();
-
-  await act(async () => pendingRead.resolve());
   await pressButton('Start lesson');
 
+  await act(async () => pendingRead.resolve());
+
   expect(screen.getByLabelText('Write the word')).toBeOnTheScreen();
+});
+
+test('another tab shows no figures while records are still loading', async () => {
+  const {user} = await launchWithPendingRead();
+
+  await user.press(screen.getByRole('tab', {name: 'Progress'}));
+
+  expect(screen.queryByLabelText(/^\d+ lessons?$/)).toBeNull();
+});
+
+test('a tab tapped while records load counts all of them once they have', async () => {
+  const {user, pendingRead} = await launchWithPendingRead();
+  await user.press(screen.getByRole('tab', {name: 'Progress'}));
+
+  await act(async () => pendingRead.resolve());
+
+  expect(screen.getByLabelText('2 lessons')).toBeOnTheScreen();
+});
+
+test('the field cannot be changed while records are still loading', async () => {
+  const {pressButton} = await launchWithPendingRead();
+
+  await pressButton('Finance, change field');
+
+  expect(screen.queryByText('Choose a field')).toBeNull();
 });
 
 test('a failed read of the other records replaces Home with the recovery screen', async () => {

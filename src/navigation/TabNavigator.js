@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import HydrationGate from '../components/HydrationGate.js';
 import {ROUTES} from '../config/routeNames.js';
 import FocusedStoreProvider from './FocusedStoreProvider.js';
 import TabBar from './TabBar.js';
@@ -38,9 +39,13 @@ const TAB_SCREENS = [
 
 const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
 
-const renderTabLayout = ({navigation, children}) => (
+const renderTabLayout = ({route, navigation, children}) => (
   <FocusedStoreProvider navigation={navigation}>
-    {children}
+    {route.name === ROUTES.home ? (
+      children
+    ) : (
+      <HydrationGate>{children}</HydrationGate>
+    )}
   </FocusedStoreProvider>
 );
 

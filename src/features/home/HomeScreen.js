@@ -1,4 +1,5 @@
 import {useCallback, useState} from 'react';
+import HydrationGate from '../../components/HydrationGate.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import FieldSheet from './FieldSheet.js';
@@ -22,7 +23,9 @@ const HomeScreen = () => {
         onFieldPress={openFieldSheet}
       />
       {isFieldSheetOpen && (
-        <FieldSheet onClose={() => setIsFieldSheetOpen(false)} />
+        <HydrationGate>
+          <FieldSheet onClose={() => setIsFieldSheetOpen(false)} />
+        </HydrationGate>
       )}
       {lessonMenu}
     </ScreenFrame>

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {achievementsSchema} from './achievementsRecord.js';
 import {activityMonthSchema} from './activityRecord.js';
 import {coachSessionSchema} from './coachSessionRecord.js';
@@ -8,22 +9,24 @@ import {draftSchema, lessonSchema} from './lessonRecord.js';
 import {settingsSchema} from './settingsRecord.js';
 import {lessonWordsSchema} from './wordsRecord.js';
 
+// Lazy, so that launch builds only the schemas of the records that Home reads.
+
 /** State properties stored under one key each; null when there is no record. */
 export const SINGLE_RECORD_SCHEMAS = {
-  settings: settingsSchema,
-  entitlement: entitlementSchema,
-  achievements: achievementsSchema,
+  settings: v.lazy(() => settingsSchema),
+  entitlement: v.lazy(() => entitlementSchema),
+  achievements: v.lazy(() => achievementsSchema),
 };
 
 /** State properties that map an id to a record, stored under one key per id. */
 export const COLLECTION_SCHEMAS = {
-  lessonsById: lessonSchema,
-  draftsByStepId: draftSchema,
-  wordsByLessonId: lessonWordsSchema,
-  activityByMonth: activityMonthSchema,
-  handwritingByPeriod: handwritingPeriodSchema,
-  fluencyByMonth: fluencyMonthSchema,
-  coachSessionsByCaseId: coachSessionSchema,
+  lessonsById: v.lazy(() => lessonSchema),
+  draftsByStepId: v.lazy(() => draftSchema),
+  wordsByLessonId: v.lazy(() => lessonWordsSchema),
+  activityByMonth: v.lazy(() => activityMonthSchema),
+  handwritingByPeriod: v.lazy(() => handwritingPeriodSchema),
+  fluencyByMonth: v.lazy(() => fluencyMonthSchema),
+  coachSessionsByCaseId: v.lazy(() => coachSessionSchema),
 };
 
 export function createEmptyRecords() {
