@@ -6,15 +6,14 @@ const isAppSource = filePath =>
   APP_PATHS.some(appPath => filePath?.startsWith(appPath)) &&
   !filePath.endsWith('.test.js');
 
-module.exports = {
-  presets: ['babel-preset-expo'],
-  overrides: [
-    {
-      // An import of the app is evaluated at its first use, not at launch.
-      test: isAppSource,
-      plugins: [
-        ['@babel/plugin-transform-modules-commonjs', {lazy: () => true}],
-      ],
-    },
-  ],
+// An import of the app is evaluated at its first use, not at launch.
+const LAZY_IMPORTS = {
+  test: isAppSource,
+  plugins: [['@babel/plugin-transform-modules-commonjs', {lazy: () => true}]],
 };
+
+module.exports = api => ({
+  presets: ['babel-preset-expo'],
+  // With Fast Refresh, the lazy transform yields a bundle that throws at launch.
+  overrides: api.caller(caller => caller?.isDev) ? [] : [LAZY_IMPORTS],
+});
