@@ -1,20 +1,9 @@
 import dayjs from 'dayjs';
 import fc from 'fast-check';
-import {getLocalDate, getMonthKey} from '../localDate.js';
+import {groupByMonth} from '../../../test/groupByMonth.js';
+import {getLocalDate} from '../localDate.js';
 import {getStreak} from '../streak.js';
 import {summarizeActivity} from './activitySummary.js';
-
-function groupByMonth(activities) {
-  const activityByMonth = {};
-  for (const activity of activities) {
-    const month = getMonthKey(activity.date);
-    activityByMonth[month] = {
-      ...activityByMonth[month],
-      [activity.date]: activity,
-    };
-  }
-  return activityByMonth;
-}
 
 const buildActivity = (date, goalMet = true) => ({date, minutes: 25, goalMet});
 

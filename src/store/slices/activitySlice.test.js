@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import fc from 'fast-check';
-import {getLocalDate, getMonthKey} from '../../domain/localDate.js';
+import {groupByMonth} from '../../../test/groupByMonth.js';
+import {getLocalDate} from '../../domain/localDate.js';
 import {getStreak} from '../../domain/streak.js';
 import {getStreakActivities} from './activitySlice.js';
 
@@ -15,18 +16,6 @@ function buildActivities(unmetDayIndexes) {
     minutes: 1,
     goalMet: !unmetDayIndexes.includes(dayIndex),
   }));
-}
-
-function groupByMonth(activities) {
-  const activityByMonth = {};
-  for (const activity of activities) {
-    const month = getMonthKey(activity.date);
-    activityByMonth[month] = {
-      ...activityByMonth[month],
-      [activity.date]: activity,
-    };
-  }
-  return activityByMonth;
 }
 
 test('the selected activities give the same streak as the whole history', () => {

@@ -3,18 +3,14 @@ import {
   MAX_SESSION_EVALUATION_COUNT,
 } from '../../../protocol/limits.js';
 import {
-  CALL_QUERY,
   CHAT_QUERY,
-  dispatchBackAction,
-  holdToTalk,
   openCase,
   sendMessage,
   setDevServerState,
-  speakTurn,
   startSession,
   waitForText,
 } from '../support/coachActions.js';
-import {enterText, pressButton, pressControl} from '../support/pageActions.js';
+import {enterText, pressButton} from '../support/pageActions.js';
 
 async function startChat(page) {
   await startSession(page);
@@ -35,11 +31,6 @@ async function sendWithFault(page, coachUrl, simulation) {
   await setDevServerState(page, coachUrl, 'simulation', simulation);
   await enterText(page, 'Write your reply', 'No, the cost is very high.');
   await pressButton(page, 'Send');
-}
-
-async function playCall(page) {
-  await startSession(page);
-  await speakTurn(page);
 }
 
 async function openResult(page, heading) {
@@ -74,12 +65,9 @@ const createChatScene = (name, prepare, query) => ({
   query: {...CHAT_QUERY, ...query},
   prepare,
 });
-const createCallScene = (name, prepare, query) =>
-  createChatScene(name, prepare, {...CALL_QUERY, ...query});
 
 export const scenes = [
   createChatScene('brief-chat', openCase),
-  createCallScene('brief-call', openCase),
   createChatScene('brief-upsell', openCase, {tier: 'pro'}),
   createChatScene('brief-offline', openCase, {network: 'offline'}),
   createChatScene('brief-consent', async page => {
@@ -90,9 +78,6 @@ export const scenes = [
     await setDevServerState(page, coachUrl, 'usage', {chatsUsed: 40});
     await openCase(page);
     await waitForText(page, 'You used all your chats');
-  }),
-  createCallScene('brief-microphone-denied', startSession, {
-    permission: 'denied',
   }),
   createChatScene('brief-failed', async page => {
     await playChat(page);
@@ -105,12 +90,6 @@ export const scenes = [
     await pressButton(page, 'Back');
     await openCase(page);
     await waitForText(page, 'End and get my score');
-  }),
-  createCallScene('brief-silent-call', async page => {
-    await startSession(page);
-    await waitForText(page, 'Your turn');
-    await pressButton(page, 'Hang up');
-    await waitForText(page, 'No score this time');
   }),
   createChatScene('chat-connecting', async (page, {coachUrl}) => {
     await setDevServerState(page, coachUrl, 'simulation', {delayMs: 12000});
@@ -171,45 +150,6 @@ export const scenes = [
     await startChat(page);
     await enterText(page, 'Write your reply', 'We can find a cheap hotel.');
     await pressButton(page, 'End');
-  }),
-  createCallScene('call-connecting', async (page, {coachUrl}) => {
-    await setDevServerState(page, coachUrl, 'simulation', {delayMs: 12000});
-    await startSession(page);
-  }),
-  createCallScene('call', playCall),
-  createCallScene('call-auto-turn', async page => {
-    await startSession(page);
-    await waitForText(page, 'Your turn');
-    await pressControl(page, 'switch', 'Auto-turn');
-  }),
-  createCallScene('call-no-speech', async page => {
-    await startSession(page);
-    // A capture that delivers no frames.
-    await page.evaluate(() => {
-      globalThis.devTools.services.microphone.startCapture = async () => {};
-    });
-    await holdToTalk(page);
-    await page.mouse.up();
-    await waitForText(page, 'Hold the button while you speak.');
-  }),
-  createCallScene('call-case', async page => {
-    await startSession(page);
-    await pressButton(page, 'Show the case');
-  }),
-  createCallScene('call-hang-up', async page => {
-    await playCall(page);
-    await dispatchBackAction(page.getByRole('button', {name: 'Hang up'}));
-    await waitForText(page, 'End the call?');
-  }),
-  createCallScene('call-last-minute', async (page, {coachUrl}) => {
-    await setDevServerState(page, coachUrl, 'usage', {minutesUsed: 59});
-    await playCall(page);
-    await holdToTalk(page);
-  }),
-  createCallScene('call-failed', async (page, {coachUrl}) => {
-    await playCall(page);
-    await setDevServerState(page, coachUrl, 'simulation', {isDropping: true});
-    await waitForText(page, 'We can’t reach your coach');
   }),
   createChatScene('result-scoring', async (page, {coachUrl}) => {
     await playChat(page);
