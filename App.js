@@ -1,5 +1,4 @@
 import * as SplashScreen from 'expo-splash-screen';
-import {StatusBar} from 'expo-status-bar';
 import {useState} from 'react';
 import {
   SafeAreaProvider,
@@ -20,7 +19,6 @@ const App = ({services}) => {
       <ThemeProvider>
         <ServicesContext value={services}>
           <StoreContext value={store}>
-            <StatusBar style="auto" />
             <AppContent />
           </StoreContext>
         </ServicesContext>

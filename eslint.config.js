@@ -41,6 +41,7 @@ export default [
     ignores: [
       '**/build/',
       'content/generated/',
+      '**/*.generated.js',
       '.cache/',
       '**/.expo/',
       'android/',

@@ -1,13 +1,13 @@
-import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radii, useColors} from '../theme/index.js';
 import RingArc from './RingArc.js';
+import {useIsPastFirstFrame} from './useIsPastFirstFrame.js';
 
-/** A ring that fills to progress (0 to 1), with its children in the centre. It stays empty while isWaiting. */
+/** A ring that fills to progress (0 to 1), with its children in the centre.  */
 const ProgressRing = ({
   progress,
   label,
-  isWaiting = false,
+
   size = 76,
   thickness = 8,
   color = 'mint',
@@ -16,7 +16,7 @@ const ProgressRing = ({
 }) => {
   const colors = useColors();
   // The ring starts empty, so its first frame needs neither Reanimated nor SVG.
-  const hasArc = useDeferredValue(!isWaiting, false);
+  const hasArc = useIsPastFirstFrame();
   return (
     <View
       accessible

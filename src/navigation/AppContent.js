@@ -1,7 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
+import {StatusBar} from 'expo-status-bar';
 import {useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import HydrationGate from '../components/HydrationGate.js';
+import {useIsPastFirstFrame} from '../components/useIsPastFirstFrame.js';
 import {EntitlementSync} from '../features/paywall/index.js';
 import {Celebrations} from '../features/progress/index.js';
 import {RecoveryScreen, StorageAlerts} from '../features/recovery/index.js';
@@ -12,12 +13,24 @@ const renderRecovery = ({resetErrorBoundary}) => (
   <RecoveryScreen cause="renderError" onRetry={resetErrorBoundary} />
 );
 
+/** What runs beside every screen. Home's first frame needs none of it. */
+const AppMonitors = () =>
+  useIsPastFirstFrame() && (
+    <>
+      <EntitlementSync />
+      <Celebrations />
+      <StorageAlerts />
+    </>
+  );
+
+const DeferredStatusBar = () =>
+  useIsPastFirstFrame() && <StatusBar style="auto" />;
+
 /** Hydrates the store, and shows what each hydrationStatus allows. */
 const AppContent = () => {
   const hydrationStatus = useAppStore(state => state.hydrationStatus);
   const {hydrate, mergePastHandwriting} = useStoreApi().getState();
   const isLoading = hydrationStatus === 'loading';
-  const isPartial = hydrationStatus === 'partial';
   const isReady = hydrationStatus === 'ready';
 
   useEffect(() => {
@@ -39,18 +52,18 @@ const AppContent = () => {
   if (isLoading) {
     return null;
   }
-  if (!isPartial && !isReady) {
-    return <RecoveryScreen cause={hydrationStatus} onRetry={hydrate} />;
-  }
   return (
-    <ErrorBoundary fallbackRender={renderRecovery}>
-      <RootNavigator />
-      <HydrationGate>
-        <EntitlementSync />
-        <Celebrations />
-        <StorageAlerts />
-      </HydrationGate>
-    </ErrorBoundary>
+    <>
+      <DeferredStatusBar />
+      {isReady ? (
+        <ErrorBoundary fallbackRender={renderRecovery}>
+          <RootNavigator />
+          <AppMonitors />
+        </ErrorBoundary>
+      ) : (
+        <RecoveryScreen cause={hydrationStatus} onRetry={hydrate} />
+      )}
+    </>
   );
 };
 

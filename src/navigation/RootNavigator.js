@@ -6,7 +6,7 @@ import {OnboardingScreen} from '../features/onboarding/index.js';
 import {useServices} from '../services/ServicesContext.js';
 import {useAppStore} from '../store/StoreContext.js';
 import {useColors} from '../theme/index.js';
-import {STACK_SCREENS, renderDefaultLayout} from './stackScreens.js';
+import {STACK_SCREENS} from './stackScreens.js';
 import TabNavigator from './TabNavigator.js';
 
 const Stack = createNativeStackNavigator();
@@ -38,7 +38,7 @@ const RootNavigator = () => {
             {STACK_SCREENS.map(screenProps => (
               <Stack.Screen
                 key={screenProps.name}
-                layout={renderDefaultLayout}
+
                 {...screenProps}
               />
             ))}

@@ -1,5 +1,4 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import HydrationGate from '../components/HydrationGate.js';
 import {ROUTES} from '../config/routeNames.js';
 import FocusedStoreProvider from './FocusedStoreProvider.js';
 import TabBar from './TabBar.js';
@@ -39,13 +38,9 @@ const TAB_SCREENS = [
 
 const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
 
-const renderTabLayout = ({route, navigation, children}) => (
+const renderTabLayout = ({navigation, children}) => (
   <FocusedStoreProvider navigation={navigation}>
-    {route.name === ROUTES.home ? (
-      children
-    ) : (
-      <HydrationGate>{children}</HydrationGate>
-    )}
+    {children}
   </FocusedStoreProvider>
 );
 

@@ -1,22 +1,14 @@
 import {KeyboardProvider} from 'react-native-keyboard-controller';
-import HydrationGate from '../components/HydrationGate.js';
 import {ROUTES} from '../config/routeNames.js';
 
 const FROM_BOTTOM = {animation: 'slide_from_bottom'};
 // A stray swipe must not end a live recording or call.
 const NO_BACK_SWIPE = {gestureEnabled: false};
 
-/** The layout of a stack screen that has none of its own. */
-export const renderDefaultLayout = ({children}) => (
-  <HydrationGate>{children}</HydrationGate>
-);
-
 // At the app's root the provider would load Reanimated before Home. No route with
 // this layout opens above another one, so there is one provider at a time.
 const renderKeyboardLayout = ({children}) => (
-  <HydrationGate>
-    <KeyboardProvider preload={false}>{children}</KeyboardProvider>
-  </HydrationGate>
+  <KeyboardProvider preload={false}>{children}</KeyboardProvider>
 );
 
 /** The screens above the tabs. Each loads on its first visit, not at launch. */

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import {Rating, createEmptyCard, fsrs} from 'ts-fsrs';
-import * as v from 'valibot';
-import {lessonWordsSchema} from '../../store/records/wordsRecord.js';
+import {validateLessonWords} from '../../store/records/validators.generated.js';
 import {scheduleReview} from './scheduleReview.js';
 
 const TODAY = '2027-03-01';
@@ -66,7 +65,7 @@ test('answers on dates in any order give a valid record that is due later', () =
         let card = null;
         for (const {answer, date} of reviews) {
           card = scheduleReview(card, answer, date);
-          v.parse(lessonWordsSchema, {a: {...record, card}});
+          expect(validateLessonWords({a: {...record, card}})).toBe(true);
           expect(card.dueDate > date).toBe(true);
         }
       },

@@ -1,5 +1,4 @@
 import {useCallback, useState} from 'react';
-import HydrationGate from '../../components/HydrationGate.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import FieldSheet from './FieldSheet.js';
@@ -23,9 +22,7 @@ const HomeScreen = () => {
         onFieldPress={openFieldSheet}
       />
       {isFieldSheetOpen && (
-        <HydrationGate>
-          <FieldSheet onClose={() => setIsFieldSheetOpen(false)} />
-        </HydrationGate>
+        <FieldSheet onClose={() => setIsFieldSheetOpen(false)} />
       )}
       {lessonMenu}
     </ScreenFrame>

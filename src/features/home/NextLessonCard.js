@@ -9,7 +9,6 @@ import {getResumeStepIndex} from '../../domain/lessonProgress.js';
 import {getNextLesson} from '../../domain/nextLesson.js';
 import {selectDailyActivity} from '../../store/slices/activitySlice.js';
 import {useAppStore} from '../../store/StoreContext.js';
-import {useIsHydrated} from '../../store/useIsHydrated.js';
 import {useTodayDate} from '../../store/useTodayDate.js';
 import {
   contentColumn,
@@ -49,8 +48,6 @@ const NextLessonCard = ({fieldId, onLessonPress, onFieldPress}) => {
   const todayDate = useTodayDate();
   const activity = useAppStore(state => selectDailyActivity(state, todayDate));
   const goalMinutes = useAppStore(state => state.settings.dailyGoalMin);
-  // The ring's libraries load after the remaining records, which other screens wait for.
-  const isHydrated = useIsHydrated();
   const lessonsById = useAppStore(state => state.lessonsById);
 
   const lesson = getNextLesson(getLessons(fieldId), lessonsById, isAccessible);
@@ -83,7 +80,7 @@ const NextLessonCard = ({fieldId, onLessonPress, onFieldPress}) => {
               activity?.goalMet ? 1 : (activity?.minutes ?? 0) / goalMinutes
             }
             label={`Today: ${minutes} of ${goalMinutes} minutes`}
-            isWaiting={!isHydrated}
+
             color="accent"
             trackColor="inverseOverlay">
             <AppText

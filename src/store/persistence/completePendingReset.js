@@ -1,4 +1,4 @@
-import {createSettings} from '../records/settingsRecord.js';
+import {createSettings} from '../records/createSettings.js';
 import {
   RESET_MARKER_KEY,
   SCHEMA_VERSION_KEY,

@@ -1,6 +1,6 @@
 import {
-  COLLECTION_SCHEMAS,
-  SINGLE_RECORD_SCHEMAS,
+  COLLECTION_VALIDATORS,
+  SINGLE_RECORD_VALIDATORS,
 } from '../records/recordTypes.js';
 import {getStorageKey} from './storageKeys.js';
 
@@ -14,10 +14,10 @@ function getChangedEntries(name, collection, previousCollection) {
 export function getChangedRecords(state, previousState) {
   const hasChanged = name => state[name] !== previousState[name];
   return [
-    ...Object.keys(SINGLE_RECORD_SCHEMAS)
+    ...Object.keys(SINGLE_RECORD_VALIDATORS)
       .filter(hasChanged)
       .map(name => [getStorageKey(name), state[name]]),
-    ...Object.keys(COLLECTION_SCHEMAS)
+    ...Object.keys(COLLECTION_VALIDATORS)
       .filter(hasChanged)
       .flatMap(name =>
         getChangedEntries(name, state[name], previousState[name]),

@@ -135,6 +135,15 @@ describe.each([
     expect(Object.keys(state.wordsByLessonId[LESSON_ID])).toHaveLength(2);
   });
 
+  test('is not reported again by the next launch', async () => {
+    const storage = await corruptLesson();
+    await loadStore(storage);
+
+    const store = await loadStore(storage);
+
+    expect(store.getState().invalidRecordCount).toBe(0);
+  });
+
   test('stays under its key if its backup cannot be written', async () => {
     const storage = await corruptLesson();
     storage.shouldFail = methodName => methodName === 'multiSet';

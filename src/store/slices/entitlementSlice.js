@@ -1,10 +1,8 @@
-import * as v from 'valibot';
 import {mergeStoreResult} from '../../domain/entitlement.js';
-import {coachUsageSchema} from '../records/entitlementRecord.js';
+import {validateCoachUsageUpdate} from '../records/validators.generated.js';
 
 function isValidUsageEntry([key, value]) {
-  const schema = coachUsageSchema.entries[key];
-  return value !== undefined && schema !== undefined && v.is(schema, value);
+  return value !== undefined && validateCoachUsageUpdate({[key]: value});
 }
 
 export function createEntitlementSlice(set, get) {

@@ -1,7 +1,6 @@
 import {randomUUID} from 'expo-crypto';
-import * as v from 'valibot';
 import {getLocalDate, getMonthKey} from '../../domain/localDate.js';
-import {fluencySessionSchema} from '../records/fluencyRecord.js';
+import {validateFluencyMonth} from '../records/validators.generated.js';
 
 /** Returns every FluencySession, newest first. */
 export function getFluencySessions(fluencyByMonth) {
@@ -32,7 +31,7 @@ export function createFluencySlice(set, get) {
       isInterrupted = false,
       at = new Date().toISOString(),
     }) {
-      const session = v.parse(fluencySessionSchema, {
+      const session = {
         id: randomUUID(),
         tense,
         prompt,
@@ -42,7 +41,12 @@ export function createFluencySlice(set, get) {
         verbsCorrect: verbs.filter(verb => verb.correct).length,
         isInterrupted,
         at,
-      });
+      };
+      // At the next launch, one invalid session would invalidate its whole month.
+      if (!validateFluencyMonth([session])) {
+        const [{instancePath, keyword}] = validateFluencyMonth.errors;
+        throw new Error(`FluencySession fails "${keyword}" at ${instancePath}`);
+      }
       const {fluencyByMonth} = get();
       const month = getMonthKey(getLocalDate(at));
       set({

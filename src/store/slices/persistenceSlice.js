@@ -3,10 +3,10 @@ import {completePendingReset} from '../persistence/completePendingReset.js';
 import {createWriteQueue} from '../persistence/createWriteQueue.js';
 import {getChangedRecords} from '../persistence/getChangedRecords.js';
 import {NewerSchemaError, migrateStorage} from '../persistence/migrations.js';
-import {readHomeRecords, readRecords} from '../persistence/readRecords.js';
+import {readRecords} from '../persistence/readRecords.js';
 import {RESET_MARKER_KEY} from '../persistence/storageKeys.js';
 import {createEmptyRecords} from '../records/recordTypes.js';
-import {createSettings} from '../records/settingsRecord.js';
+import {createSettings} from '../records/createSettings.js';
 
 /** Loads the records, then stores each one that an action replaces or deletes. */
 export function createPersistenceSlice(set, get, {store, storage}) {
@@ -31,17 +31,12 @@ export function createPersistenceSlice(set, get, {store, storage}) {
     }
     await migrateStorage(storage);
     await completePendingReset(storage);
-    // Home shows while the other records load, however long the history is.
-    const homeRecords = await readHomeRecords(storage);
-    if (homeRecords) {
-      set({...homeRecords, hydrationStatus: 'partial'});
-    }
     return readRecords(storage);
   }
 
   return {
     ...createEmptyRecords(),
-    // 'loading', 'partial', 'ready', 'failed' or 'newerSchema'
+    // 'loading',  'ready', 'failed' or 'newerSchema'
     hydrationStatus: 'loading',
     hasWriteFailed: false,
     invalidRecordCount: 0,

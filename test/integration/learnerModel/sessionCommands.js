@@ -3,7 +3,7 @@ import {getLesson} from '../../../src/course/index.js';
 import {DAILY_GOAL_MINUTES} from '../../../src/domain/minutes.js';
 import {analyzeVerbTense} from '../../../src/domain/verb-tense/index.js';
 import {createMinuteCounter} from '../../../src/store/createMinuteCounter.js';
-import {fluencySessionSchema} from '../../../src/store/records/fluencyRecord.js';
+import {fluencySessionSchema} from '../../../src/store/records/schemas/fluencyRecord.js';
 import {SCORED_RESULT} from '../../fakes/FakeCoachClient.js';
 import {lessonIds, texts} from './arbitraries.js';
 import {defineCommand} from './defineCommand.js';
@@ -55,7 +55,7 @@ export const sessionCommands = [
   defineCommand(
     'addFluencySession',
     {
-      tense: fc.constantFrom(...fluencySessionSchema.entries.tense.options),
+      tense: fc.constantFrom(...fluencySessionSchema.shape.tense.options),
       transcript: texts,
     },
     ({facts}, device, {tense, transcript}) => {

@@ -1,13 +1,13 @@
-import * as v from 'valibot';
+import {z} from 'zod';
 import {dateTimeSchema, ratioSchema} from './commonSchemas.js';
 
 /** One date or month of HandwritingSample records, oldest first. */
-export const handwritingPeriodSchema = v.array(
-  v.object({
-    id: v.string(),
-    wordId: v.string(),
+export const handwritingPeriodSchema = z.array(
+  z.object({
+    id: z.string(),
+    wordId: z.string(),
     legibility: ratioSchema,
-    method: v.picklist(['pencil', 'typed']),
+    method: z.enum(['pencil', 'typed']),
     at: dateTimeSchema,
   }),
 );

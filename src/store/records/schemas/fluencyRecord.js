@@ -1,32 +1,32 @@
-import * as v from 'valibot';
+import {z} from 'zod';
 import {countSchema, dateTimeSchema} from './commonSchemas.js';
 
 /** A range of the transcript; a wrong verb also has suggestion and note. */
-const markedVerbSchema = v.object({
+const markedVerbSchema = z.object({
   startOffset: countSchema,
   endOffset: countSchema,
-  correct: v.boolean(),
-  suggestion: v.optional(v.string()),
-  note: v.optional(v.string()),
+  correct: z.boolean(),
+  suggestion: z.string().optional(),
+  note: z.string().optional(),
 });
 
-export const fluencySessionSchema = v.object({
-  id: v.string(),
-  tense: v.picklist([
+export const fluencySessionSchema = z.object({
+  id: z.string(),
+  tense: z.enum([
     'presentSimple',
     'pastSimple',
     'presentPerfect',
     'futureWill',
     'conditional',
   ]),
-  prompt: v.string(),
-  transcript: v.string(),
-  verbs: v.array(markedVerbSchema),
+  prompt: z.string(),
+  transcript: z.string(),
+  verbs: z.array(markedVerbSchema),
   verbsTotal: countSchema,
   verbsCorrect: countSchema,
-  isInterrupted: v.boolean(),
+  isInterrupted: z.boolean(),
   at: dateTimeSchema,
 });
 
 /** One month of FluencySession records, oldest first. */
-export const fluencyMonthSchema = v.array(fluencySessionSchema);
+export const fluencyMonthSchema = z.array(fluencySessionSchema);

@@ -1,12 +1,12 @@
-import * as v from 'valibot';
+import {z} from 'zod';
 import {amountSchema, dateSchema} from './commonSchemas.js';
 
 /** One month of DailyActivity records by date. */
-export const activityMonthSchema = v.record(
-  v.string(),
-  v.object({
+export const activityMonthSchema = z.record(
+  z.string(),
+  z.object({
     date: dateSchema,
     minutes: amountSchema,
-    goalMet: v.boolean(),
+    goalMet: z.boolean(),
   }),
 );
