@@ -1,6 +1,8 @@
 import path from 'node:path';
 import {clipNames} from '../../src/course/clipNames.js';
 import {FIELDS} from '../../src/course/fields.js';
+import {buildId} from '../../src/course/ids.js';
+import {outlineRequiredSteps} from '../../src/course/stepOutline.js';
 import {listClips} from './clipList.js';
 import {formatJsonLines, writeFileIfChanged} from './files.js';
 import {readManifest} from './manifests.js';
@@ -32,8 +34,9 @@ function renderCatalogEntry({id, body}) {
     objective: body.objective,
     situationTags: body.situationTags,
     coachMode: body.coachCase.mode,
-    words: body.words.map(word => ({id: word.id, text: word.text, practiceType: word.practiceType})),
-    questions: body.questions.map(question => ({id: question.id})),
+    wordIds: body.words.map(word => buildId(id, word.id)),
+    wordTexts: body.words.map(word => word.text),
+    stepIds: outlineRequiredSteps(id, body).map(step => step.id),
   };
   const properties = Object.entries(entry).map(([key, value]) => `${key}: ${JSON.stringify(value)}`);
   return `  {${properties.join(', ')}, load: () => require('../lessons/${id}.js')},`;

@@ -2,23 +2,22 @@ import {CATALOG_LOADERS, loadWordRows} from '../../content/generated/index.js';
 import {FIELDS} from './fields.js';
 import {buildId, getBonusStepId, getCoachCaseId, parseLessonId} from './ids.js';
 import {memoize} from './memoize.js';
-import {outlineRequiredSteps} from './stepOutline.js';
 
 const getCatalogEntries = memoize(
   fieldId => CATALOG_LOADERS.get(fieldId)?.() ?? [],
 );
 
 function buildLesson(entry) {
-  const {id, title, objective, situationTags, words, coachMode} = entry;
+  const {id, title, objective, situationTags, coachMode} = entry;
   return {
     id,
     ...parseLessonId(id),
     title,
     objective,
     situationTags,
-    wordIds: words.map(word => buildId(id, word.id)),
-    wordTexts: words.map(word => word.text),
-    stepIds: outlineRequiredSteps(id, entry).map(step => step.id),
+    wordIds: entry.wordIds,
+    wordTexts: entry.wordTexts,
+    stepIds: entry.stepIds,
     bonusStepId: getBonusStepId(id),
     coachCaseId: getCoachCaseId(id),
     coachMode,

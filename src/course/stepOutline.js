@@ -20,7 +20,7 @@ function orderPracticeWords(words) {
 
 /**
  * Lists the required steps in order. `sourceId` is the authored id of the word
- * or question behind a step. Accepts a lesson body or its catalog entry.
+ * or question behind a step.
  */
 export function outlineRequiredSteps(lessonId, {words, questions}) {
   const createStep = (type, sourceId) => ({
