@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useIsTextLarge} from '../theme/index.js';
 import AppText from './AppText.js';
@@ -12,6 +13,7 @@ const MAX_MESSAGE_HEIGHT_RATIO = 0.3;
 const FeedbackSheet = ({isCorrect, title, message, children}) => {
   const {height} = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
+  const scrollRef = useRef(null);
   useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
     <SheetPanel>
@@ -22,8 +24,11 @@ const FeedbackSheet = ({isCorrect, title, message, children}) => {
           size={isTextLarge ? 32 : undefined}
         />
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
+          // These show that a message overflows, on Android and on iOS respectively.
           persistentScrollbar
+          onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
           style={[
             styles.texts,
             {maxHeight: height * MAX_MESSAGE_HEIGHT_RATIO},

@@ -7,6 +7,7 @@ import Touchable from './Touchable.js';
 /** A row with a title. With onPress it is a button and ends in a chevron by default. */
 const ListItem = ({
   title,
+  titleMaxFontScale,
   subtitle,
   subtitleLineCount,
   leading,
@@ -30,7 +31,9 @@ const ListItem = ({
     <>
       {leading}
       <View style={!isStacked && styles.texts}>
-        <AppText variant="bodyBold">{title}</AppText>
+        <AppText variant="bodyBold" maxFontSizeMultiplier={titleMaxFontScale}>
+          {title}
+        </AppText>
         {subtitle ? (
           <AppText variant="caption" numberOfLines={subtitleLineCount}>
             {subtitle}

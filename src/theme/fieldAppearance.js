@@ -6,3 +6,6 @@ export const FIELD_APPEARANCES = {
   entrepreneurship: {icon: 'rocket', color: 'accent'},
   'global-office': {icon: 'globe', color: 'orange'},
 };
+
+// Above this scale, "Entrepreneurship" does not fit in a row of a 320 pt screen.
+export const MAX_FIELD_NAME_FONT_SCALE = 1.8;

@@ -6,7 +6,10 @@ import ListItem from '../../components/ListItem.js';
 import {getFields, getLessons} from '../../course/index.js';
 import {useAppStore} from '../../store/StoreContext.js';
 import {useTier} from '../../store/useTier.js';
-import {FIELD_APPEARANCES} from '../../theme/index.js';
+import {
+  FIELD_APPEARANCES,
+  MAX_FIELD_NAME_FONT_SCALE,
+} from '../../theme/index.js';
 
 const FieldSheet = ({onClose}) => {
   const tier = useTier();
@@ -34,6 +37,7 @@ const FieldSheet = ({onClose}) => {
             role="radio"
             aria-checked={id === currentFieldId}
             title={name}
+            titleMaxFontScale={MAX_FIELD_NAME_FONT_SCALE}
             subtitle={getSubtitle(id)}
             background={id === currentFieldId ? 'surfaceVariant' : 'surface'}
             leading={<IconTile {...FIELD_APPEARANCES[id]} size={44} />}

@@ -3,7 +3,12 @@ import AppText from '../../components/AppText.js';
 import ChoiceCard from '../../components/ChoiceCard.js';
 import IconTile from '../../components/IconTile.js';
 import {getFields} from '../../course/index.js';
-import {FIELD_APPEARANCES, spacing, useIsTextLarge} from '../../theme/index.js';
+import {
+  FIELD_APPEARANCES,
+  MAX_FIELD_NAME_FONT_SCALE,
+  spacing,
+  useIsTextLarge,
+} from '../../theme/index.js';
 
 // Below this width, "Entrepreneurship" does not fit in half a row.
 const MIN_GRID_WIDTH = 375;
@@ -30,7 +35,11 @@ const FieldPicker = ({fieldId, onChange}) => {
             style={isGrid ? styles.gridCard : listCardStyle}>
             <IconTile {...FIELD_APPEARANCES[id]} />
             <View style={styles.texts}>
-              <AppText variant="bodyBold">{name}</AppText>
+              <AppText
+                variant="bodyBold"
+                maxFontSizeMultiplier={MAX_FIELD_NAME_FONT_SCALE}>
+                {name}
+              </AppText>
               <AppText variant="caption">{tagline}</AppText>
             </View>
           </ChoiceCard>

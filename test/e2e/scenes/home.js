@@ -59,6 +59,16 @@ export const scenes = [
     prepare: page => pressButton(page, /change field/),
   },
   {
+    name: 'home-field-sheet-long-name',
+    query: {scenario: 'history'},
+    async prepare(page) {
+      await pressButton(page, /change field/);
+      await page
+        .getByRole('radio', {name: /Entrepreneurship/})
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'home-bonus-menu',
     query: {scenario: 'finishedLesson'},
     prepare: page => pressButton(page, /Talk about a budget, /),
