@@ -3,11 +3,10 @@ import {radii, useColors} from '../theme/index.js';
 import RingArc from './RingArc.js';
 import {useIsPastFirstFrame} from './useIsPastFirstFrame.js';
 
-/** A ring that fills to progress (0 to 1), with its children in the centre.  */
+/** A ring that fills to progress (0 to 1), with its children in the centre. */
 const ProgressRing = ({
   progress,
   label,
-
   size = 76,
   thickness = 8,
   color = 'mint',

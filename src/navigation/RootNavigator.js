@@ -36,11 +36,7 @@ const RootNavigator = () => {
           <>
             <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
             {STACK_SCREENS.map(screenProps => (
-              <Stack.Screen
-                key={screenProps.name}
-
-                {...screenProps}
-              />
+              <Stack.Screen key={screenProps.name} {...screenProps} />
             ))}
           </>
         ) : (

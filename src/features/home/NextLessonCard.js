@@ -80,7 +80,6 @@ const NextLessonCard = ({fieldId, onLessonPress, onFieldPress}) => {
               activity?.goalMet ? 1 : (activity?.minutes ?? 0) / goalMinutes
             }
             label={`Today: ${minutes} of ${goalMinutes} minutes`}
-
             color="accent"
             trackColor="inverseOverlay">
             <AppText
