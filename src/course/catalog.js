@@ -8,19 +8,19 @@ const getCatalogEntries = memoize(
 );
 
 function buildLesson(entry) {
-  const {id, title, objective, situationTags, coachMode} = entry;
+  const {id} = entry;
   return {
     id,
     ...parseLessonId(id),
-    title,
-    objective,
-    situationTags,
+    title: entry.title,
+    objective: entry.objective,
+    situationTags: entry.situationTags,
     wordIds: entry.wordIds,
     wordTexts: entry.wordTexts,
     stepIds: entry.stepIds,
     bonusStepId: getBonusStepId(id),
     coachCaseId: getCoachCaseId(id),
-    coachMode,
+    coachMode: entry.coachMode,
   };
 }
 
